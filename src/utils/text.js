@@ -1,0 +1,34 @@
+// Combining marks, invisible characters, apostrophes and ordinal indicators.
+const IGNORED_CHARACTERS = /[\p{M}\p{Cf}'’‘`´ʼºª°]/gu;
+// `%` and `_` stay literal, so that neither can pass for a wildcard.
+const SEPARATORS = /(?:(?![%_])[\p{P}\s])+/gu;
+
+/** Folds case, accents and punctuation as the server does for `searchText`. */
+export function normalizeText(text) {
+  return text
+    .normalize('NFD')
+    .replace(IGNORED_CHARACTERS, '')
+    .toLowerCase()
+    .replace(SEPARATORS, ' ')
+    .trim();
+}
+
+/**
+ * Returns a predicate that is true for normalized text containing every word
+ * of `query`.
+ * @param {string} query
+ * @returns {(searchText: string) => boolean}
+ */
+export function createSearchMatcher(query) {
+  const words = normalizeText(query).split(' ');
+  return searchText => words.every(word => searchText.includes(word));
+}
+
+/** Counts code points, which is how the server measures lengths. */
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
+
+export function getGivenName(fullName) {
+  return fullName.trim().split(/\s+/)[0];
+}
