@@ -1,1 +1,22 @@
+//! The Pode Ir server: the JSON API, the WebSocket and the web pages.
+
+pub mod auth;
+pub mod clock;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod extractors;
+mod health;
+mod id;
+pub mod language;
+pub mod mail;
+mod middleware;
+pub mod openapi;
+pub mod rate_limits;
+pub mod router;
+pub mod server;
+pub mod state;
 pub mod text;
+pub mod websocket;
+
+rust_i18n::i18n!("locales", fallback = "en");

@@ -1,0 +1,124 @@
+//! Settings, read from environment variables or the flags of the same name.
+
+use std::net::IpAddr;
+use std::path::PathBuf;
+use std::str::FromStr;
+
+use anyhow::{Context, ensure};
+use url::Url;
+
+use crate::rate_limits::RateLimitConfig;
+
+const MIN_SESSION_SECRET_BYTES: usize = 32;
+
+/// The settings that the router and the jobs read. It has no `Debug`, because it holds secrets.
+#[derive(clap::Parser)]
+pub struct Config {
+    /// Origin used in links, such as https://podeir.example
+    #[arg(long, env)]
+    pub public_url: PublicUrl,
+
+    /// Key that signs sessions and hashes sign-in codes; at least 32 bytes
+    #[arg(long, env, hide_env_values = true)]
+    pub session_secret: String,
+
+    /// Sender of the sign-in mail, such as "Pode Ir <acesso@podeir.example>"
+    #[arg(long, env)]
+    pub mail_from: lettre::message::Mailbox,
+
+    /// Bundle of the pages' scripts and styles
+    #[arg(long, env, default_value_os_t = get_default_assets_directory())]
+    pub assets_directory: PathBuf,
+
+    /// Comma-separated addresses whose X-Forwarded-For counts, or "none"
+    #[arg(long, env)]
+    pub trusted_proxies: Option<TrustedProxies>,
+
+    #[command(flatten)]
+    pub rate_limits: RateLimitConfig,
+}
+
+impl Config {
+    /// Checks the rules that span settings, and those of secrets, which clap would print.
+    pub fn validate(&self) -> anyhow::Result<()> {
+        ensure!(
+            self.session_secret.len() >= MIN_SESSION_SECRET_BYTES,
+            "SESSION_SECRET has {} bytes; expected at least {MIN_SESSION_SECRET_BYTES}",
+            self.session_secret.len(),
+        );
+        ensure!(
+            self.trusted_proxies.is_some() || !self.public_url.is_https(),
+            "TRUSTED_PROXIES is required when PUBLIC_URL is HTTPS; \
+             set it to the TLS proxy's address, or to \"none\"",
+        );
+        Ok(())
+    }
+}
+
+fn get_default_assets_directory() -> PathBuf {
+    std::env::current_exe()
+        .unwrap_or_default()
+        .with_file_name("assets")
+}
+
+/// An HTTP or HTTPS origin, without a trailing slash.
+#[derive(Clone, Debug)]
+pub struct PublicUrl(String);
+
+impl PublicUrl {
+    pub fn as_str(&self) -> &str {
+        &self.0
+    }
+
+    pub fn is_https(&self) -> bool {
+        self.0.starts_with("https:")
+    }
+
+    /// Returns the absolute URL of `path`, which starts with a slash.
+    pub fn join(&self, path: &str) -> String {
+        format!("{}{path}", self.0)
+    }
+}
+
+impl FromStr for PublicUrl {
+    type Err = anyhow::Error;
+
+    fn from_str(text: &str) -> anyhow::Result<Self> {
+        let url = Url::parse(text)?;
+        let origin = url.origin().ascii_serialization();
+        ensure!(
+            matches!(url.scheme(), "http" | "https") && url.as_str() == format!("{origin}/"),
+            "expected an http or https origin without a path, such as https://podeir.example",
+        );
+        Ok(Self(origin))
+    }
+}
+
+#[derive(Clone, Debug)]
+pub struct TrustedProxies(Vec<IpAddr>);
+
+impl TrustedProxies {
+    pub fn contains(&self, address: IpAddr) -> bool {
+        self.0.contains(&address)
+    }
+}
+
+impl FromStr for TrustedProxies {
+    type Err = anyhow::Error;
+
+    fn from_str(text: &str) -> anyhow::Result<Self> {
+        if text.trim() == "none" {
+            return Ok(Self(Vec::new()));
+        }
+        text.split(',')
+            .map(|entry| {
+                let address: IpAddr = entry
+                    .trim()
+                    .parse()
+                    .with_context(|| format!("{entry:?} is neither an IP address nor \"none\""))?;
+                Ok(address.to_canonical())
+            })
+            .collect::<anyhow::Result<_>>()
+            .map(Self)
+    }
+}

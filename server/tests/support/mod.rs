@@ -1,0 +1,161 @@
+//! The real router on a fresh database, with captured mail and a clock that tests set.
+
+// Each test binary compiles this module and uses a part of it.
+#![allow(dead_code, unused_imports)]
+
+mod request;
+mod stand_ins;
+
+use std::net::SocketAddr;
+use std::path::PathBuf;
+use std::sync::Arc;
+
+use axum::Router;
+use axum::http::Method;
+use clap::Parser;
+use podeir_server::auth::{CurrentUser, EmailAddress, UserId, sessions};
+use podeir_server::config::Config;
+use podeir_server::database::Database;
+use podeir_server::router::build_router;
+use podeir_server::state::AppState;
+use podeir_server::websocket::Subscription;
+use tempfile::TempDir;
+use tokio::net::TcpListener;
+
+pub use request::{TestRequest, TestResponse};
+pub use stand_ins::{TestClock, TestMailbox};
+
+pub const PUBLIC_URL: &str = "http://podeir.test";
+pub const SESSION_SECRET: &str = "test-secret-with-at-least-32-bytes";
+
+pub struct TestApp {
+    pub state: AppState,
+    pub router: Router,
+    pub clock: Arc<TestClock>,
+    pub mailbox: Arc<TestMailbox>,
+    pub directory: TempDir,
+}
+
+pub struct TestUser {
+    pub id: UserId,
+    pub token: String,
+    pub current_user: CurrentUser,
+}
+
+impl TestUser {
+    /// The `Cookie` header of this user's browser.
+    pub fn cookie(&self) -> String {
+        format!("podeir_session={}", self.token)
+    }
+}
+
+impl TestApp {
+    pub async fn start() -> Self {
+        Self::start_with_config(|_| ()).await
+    }
+
+    /// Starts with the default settings, as changed by `configure`.
+    pub async fn start_with_config(configure: impl FnOnce(&mut Config)) -> Self {
+        Self::start_in_directory(TempDir::new().unwrap(), configure).await
+    }
+
+    /// Opens `podeir.db` in `directory`, creating it when absent.
+    pub async fn start_in_directory(
+        directory: TempDir,
+        configure: impl FnOnce(&mut Config),
+    ) -> Self {
+        let mut config = Config::parse_from([
+            "podeir-server",
+            &format!("--public-url={PUBLIC_URL}"),
+            &format!("--session-secret={SESSION_SECRET}"),
+            "--mail-from=Pode Ir <acesso@podeir.test>",
+        ]);
+        configure(&mut config);
+        let database_url = format!("sqlite://{}/podeir.db", directory.path().display());
+        let database = Database::open(&database_url).await.unwrap();
+        let (clock, mailbox) = (
+            Arc::new(TestClock::default()),
+            Arc::new(TestMailbox::default()),
+        );
+        let state = AppState::new(config, database, clock.clone(), mailbox.clone()).unwrap();
+        let router = build_router(state.clone());
+        Self {
+            state,
+            router,
+            clock,
+            mailbox,
+            directory,
+        }
+    }
+
+    pub fn get_database_path(&self) -> PathBuf {
+        self.directory.path().join("podeir.db")
+    }
+
+    /// Starts a new session for `email`, creating the account when it is new.
+    pub async fn sign_in(&self, email: &str) -> TestUser {
+        let email = EmailAddress::parse(email).unwrap();
+        let token = sessions::start_session(&self.state, email)
+            .await
+            .unwrap()
+            .token;
+        let current_user = sessions::authenticate_token(&self.state, &token)
+            .await
+            .unwrap();
+        TestUser {
+            id: current_user.id,
+            token,
+            current_user,
+        }
+    }
+
+    /// Receives what a socket of `user` would. A message is queued before its request returns, so
+    /// `messages.try_recv()` needs no waiting.
+    pub fn subscribe(&self, user: &TestUser) -> Subscription {
+        self.state
+            .hub
+            .subscribe(user.current_user, usize::MAX)
+            .unwrap()
+    }
+
+    /// Serves the router on a free loopback port until the test ends.
+    pub async fn listen(&self) -> SocketAddr {
+        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let address = listener.local_addr().unwrap();
+        let service = self
+            .router
+            .clone()
+            .into_make_service_with_connect_info::<SocketAddr>();
+        tokio::spawn(async { axum::serve(listener, service).await });
+        address
+    }
+
+    pub fn request(&self, method: Method, path: &str) -> TestRequest {
+        TestRequest::new(self.router.clone(), method, path)
+    }
+
+    pub fn get(&self, path: &str) -> TestRequest {
+        self.request(Method::GET, path)
+    }
+
+    pub fn post(&self, path: &str) -> TestRequest {
+        self.request(Method::POST, path)
+    }
+
+    pub fn put(&self, path: &str) -> TestRequest {
+        self.request(Method::PUT, path)
+    }
+
+    pub fn delete(&self, path: &str) -> TestRequest {
+        self.request(Method::DELETE, path)
+    }
+
+    /// Counts the rows of `table`.
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        let mut connection = self.state.database.acquire_reader().await.unwrap();
+        sqlx::query_scalar(sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table}")))
+            .fetch_one(&mut *connection)
+            .await
+            .unwrap()
+    }
+}
