@@ -7,6 +7,7 @@ use std::str::FromStr;
 use anyhow::{Context, ensure};
 use url::Url;
 
+use crate::pages::AppLinkConfig;
 use crate::rate_limits::RateLimitConfig;
 
 const MIN_SESSION_SECRET_BYTES: usize = 32;
@@ -33,6 +34,9 @@ pub struct Config {
     /// Comma-separated addresses whose X-Forwarded-For counts, or "none"
     #[arg(long, env)]
     pub trusted_proxies: Option<TrustedProxies>,
+
+    #[command(flatten)]
+    pub app_links: AppLinkConfig,
 
     #[command(flatten)]
     pub rate_limits: RateLimitConfig,

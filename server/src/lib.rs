@@ -12,6 +12,7 @@ pub mod language;
 pub mod mail;
 mod middleware;
 pub mod openapi;
+pub mod pages;
 pub mod rate_limits;
 pub mod router;
 pub mod server;

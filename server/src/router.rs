@@ -28,8 +28,8 @@ pub(crate) fn build_api_routes() -> OpenApiRouter<AppState> {
 }
 
 /// The HTML pages and their assets.
-fn build_page_routes(_state: &AppState) -> Router<AppState> {
-    Router::new()
+fn build_page_routes(state: &AppState) -> Router<AppState> {
+    crate::pages::routes(state)
 }
 
 pub fn build_router(state: AppState) -> Router {
@@ -39,7 +39,7 @@ pub fn build_router(state: AppState) -> Router {
         .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES).and(DefaultPredicate::new()));
     Router::from(build_api_routes())
         .merge(build_page_routes(&state))
-        .fallback(async || ApiError::NotFound)
+        .fallback(crate::pages::handle_unknown_path)
         .layer((
             compression,
             from_fn_with_state(state.clone(), guard_request),

@@ -8,6 +8,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
 use crate::mail::MailTransport;
+use crate::pages::AssetManifest;
 use crate::rate_limits::RateLimiters;
 use crate::websocket::Hub;
 
@@ -21,6 +22,7 @@ pub struct Services {
     pub mail_transport: Arc<dyn MailTransport>,
     pub hub: Hub,
     pub rate_limiters: RateLimiters,
+    pub(crate) asset_manifest: AssetManifest,
     pub(crate) session_keys: SessionKeys,
 }
 
@@ -35,6 +37,7 @@ impl AppState {
             hub: Hub::default(),
             rate_limiters: RateLimiters::new(&config.rate_limits, &clock),
             session_keys: SessionKeys::new(config.session_secret.as_bytes())?,
+            asset_manifest: AssetManifest::load(&config.assets_directory)?,
             config,
             database,
             clock,

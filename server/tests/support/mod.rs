@@ -26,6 +26,8 @@ pub use request::{TestRequest, TestResponse};
 pub use stand_ins::{TestClock, TestMailbox};
 
 pub const PUBLIC_URL: &str = "http://podeir.test";
+/// Stands in for the bundle of `web/`, so that the tests need no JavaScript build.
+pub const ASSETS_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/tests/support/assets");
 pub const SESSION_SECRET: &str = "test-secret-with-at-least-32-bytes";
 
 pub struct TestApp {
@@ -68,6 +70,7 @@ impl TestApp {
             "podeir-server",
             &format!("--public-url={PUBLIC_URL}"),
             &format!("--session-secret={SESSION_SECRET}"),
+            &format!("--assets-directory={ASSETS_DIRECTORY}"),
             "--mail-from=Pode Ir <acesso@podeir.test>",
         ]);
         configure(&mut config);

@@ -1,0 +1,28 @@
+use crate::support::TestApp;
+
+#[tokio::test]
+async fn an_unknown_path_shows_a_browser_a_page() {
+    let app = TestApp::start().await;
+
+    let response = app
+        .get("/missing")
+        .header("accept", "text/html")
+        .send()
+        .await;
+
+    assert_eq!(
+        response.assert_status(404).header("content-type"),
+        "text/html; charset=utf-8"
+    );
+    assert!(response.text().contains("<h1>Página não encontrada</h1>"));
+}
+
+#[tokio::test]
+async fn an_unknown_path_gives_other_clients_the_json_error() {
+    let app = TestApp::start().await;
+
+    app.get("/missing")
+        .send()
+        .await
+        .assert_error(404, "not_found");
+}
