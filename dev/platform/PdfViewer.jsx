@@ -1,4 +1,3 @@
-/* eslint-env browser */
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {readBlob} from './files';

@@ -1,4 +1,3 @@
-/* eslint-env browser */
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import CanvasPad from 'signature_pad';

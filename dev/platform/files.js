@@ -1,5 +1,3 @@
-/* eslint-env browser */
-
 // Cache Storage holds blobs across reloads, as a phone's cache directory does across launches.
 const openCache = () => caches.open('podeIrPreview.files');
 

@@ -1,4 +1,3 @@
-/* eslint-env browser */
 import {writeBlob} from './files';
 import PdfViewer, {countPages} from './PdfViewer';
 

@@ -1,7 +1,7 @@
-/* eslint-env browser */
+import {fitSize} from '../../src/platform/imageSize';
 import {
   encodeWithinByteLimit,
-  getEncodedSize,
+  MAX_PHOTO_SIZE,
 } from '../../src/platform/photoEncoding';
 import {readDataUri} from './files';
 
@@ -18,7 +18,7 @@ function chooseImageFile() {
 
 async function encodePhoto(file) {
   const bitmap = await createImageBitmap(file);
-  const {width, height} = getEncodedSize(bitmap);
+  const {width, height} = fitSize(bitmap, MAX_PHOTO_SIZE);
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d').drawImage(bitmap, 0, 0, width, height);
   return encodeWithinByteLimit(async quality => {

@@ -1,4 +1,3 @@
-/* eslint-env browser */
 import {dialogStyles} from './dialogStyles';
 import {readBlob, readDataUri} from './files';
 

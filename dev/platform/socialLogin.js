@@ -1,4 +1,3 @@
-/* eslint-env browser */
 import {
   convertToBase64Url,
   parseOAuthRedirect,

@@ -1,15 +1,7 @@
-const MAX_SIDE_PIXELS = 1600;
+export const MAX_PHOTO_SIZE = {width: 1600, height: 1600};
+
 const MAX_BYTE_COUNT = 2 * 1000 * 1000;
 const JPEG_QUALITIES = [0.8, 0.6, 0.4];
-
-/** Returns the size that fits `MAX_SIDE_PIXELS`. A smaller photo keeps its size. */
-export function getEncodedSize({width, height}) {
-  const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(width, height));
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
-}
 
 /**
  * Returns the URI of the best JPEG that fits `MAX_BYTE_COUNT`.
