@@ -1,0 +1,13 @@
+<resources>
+  <style name="BaseAppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <!-- The same in both themes, because the stored theme is unknown until JavaScript runs. -->
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="colorPrimary">@color/primary</item>
+    <item name="colorAccent">@color/primary</item>
+  </style>
+
+  <style name="AppTheme" parent="BaseAppTheme" />
+</resources>
