@@ -39,6 +39,9 @@ pub struct Config {
     pub app_links: AppLinkConfig,
 
     #[command(flatten)]
+    pub upload_quotas: crate::media::UploadQuotaConfig,
+
+    #[command(flatten)]
     pub rate_limits: RateLimitConfig,
 }
 

@@ -23,6 +23,9 @@ const MIN_COMPRESSED_BYTES: u64 = 1200;
 /// The routes that `openapi.json` describes.
 pub(crate) fn build_api_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(crate::events::routes())
+        .merge(crate::responses::routes())
+        .merge(crate::media::routes())
         .merge(crate::health::routes())
         .merge(crate::openapi::routes())
 }

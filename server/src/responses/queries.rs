@@ -1,0 +1,204 @@
+use chrono::{DateTime, Utc};
+use sqlx::SqliteConnection;
+
+use super::{ParticipantId, Response, ResponseId};
+use crate::auth::UserId;
+use crate::error::{ApiError, ApiResult};
+use crate::events::{EventId, ResponseCounts};
+
+/// What is stored with a response but never listed.
+pub(super) struct ResponseMetadata {
+    pub participant_key: String,
+    pub receipt_token: Option<String>,
+    pub request_hash: String,
+    pub client_address: String,
+    pub user_agent: Option<String>,
+}
+
+/// What a repeated request needs from the response that it stored.
+pub(super) struct StoredRequest {
+    pub request_hash: String,
+    pub receipt_no: String,
+    pub receipt_token: Option<String>,
+    pub signed_at: DateTime<Utc>,
+}
+
+/// Selects a `Response` for each row that satisfies `$condition`.
+macro_rules! select_responses {
+    ($condition:tt, $($argument:expr),+) => {
+        sqlx::query_as!(
+            $crate::responses::Response,
+            r#"SELECT id AS "id: _", event_id AS "event_id: _",
+                participant_id AS "participant_id: _", guardian_name,
+                guardian_phone AS "guardian_phone: _", participant_name, class_name, transport,
+                authorized AS "authorized: _", answers AS "answers: _",
+                signature_key AS "signature_key: _", adult_confirmed AS "adult_confirmed: _",
+                signed_at AS "signed_at: _", source AS "source: _", status AS "status: _",
+                void_reason, is_replaced AS "is_replaced: _", search_text, receipt_no,
+                terms_version AS "terms_version: _", content_hash,
+                status = 'valid' AND EXISTS (
+                    SELECT 1 FROM responses AS other
+                    WHERE other.participant_id = responses.participant_id
+                        AND other.status = 'valid' AND other.sequence <> responses.sequence
+                ) AS "possible_duplicate: _"
+            FROM responses WHERE "# + $condition,
+            $($argument),+
+        )
+    };
+}
+
+/// Returns valid and void responses, newest first.
+pub async fn list_responses(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+) -> sqlx::Result<Vec<Response>> {
+    select_responses!("event_id = ? ORDER BY sequence DESC", event_id)
+        .fetch_all(connection)
+        .await
+}
+
+/// Fails with `NotFound` for a response to another organizer's event too.
+pub async fn get_owned_response(
+    connection: &mut SqliteConnection,
+    owner_id: UserId,
+    response_id: ResponseId,
+) -> ApiResult<Response> {
+    select_responses!(
+        "id = ? AND (SELECT owner_id FROM events WHERE id = responses.event_id) = ?",
+        response_id,
+        owner_id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::NotFound)
+}
+
+pub(super) async fn find_response_by_receipt_token(
+    connection: &mut SqliteConnection,
+    receipt_token: &str,
+) -> sqlx::Result<Option<Response>> {
+    select_responses!("receipt_token = ?", receipt_token)
+        .fetch_optional(connection)
+        .await
+}
+
+pub(super) async fn find_stored_request(
+    connection: &mut SqliteConnection,
+    response_id: ResponseId,
+) -> sqlx::Result<Option<StoredRequest>> {
+    sqlx::query_as!(
+        StoredRequest,
+        r#"SELECT request_hash, receipt_no, receipt_token, signed_at AS "signed_at: _"
+        FROM responses WHERE id = ?"#,
+        response_id,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
+pub(super) async fn insert_response(
+    connection: &mut SqliteConnection,
+    response: &Response,
+    metadata: &ResponseMetadata,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO responses (id, event_id, terms_version, participant_id, participant_key,
+            source, guardian_name, guardian_phone, participant_name, class_name, transport,
+            authorized, adult_confirmed, signature_key, signed_at, search_text, receipt_no,
+            receipt_token, request_hash, content_hash, client_address, user_agent, answers)
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+        response.id,
+        response.event_id,
+        response.terms_version,
+        response.participant_id,
+        metadata.participant_key,
+        response.source,
+        response.guardian_name,
+        response.guardian_phone,
+        response.participant_name,
+        response.class_name,
+        response.transport,
+        response.authorized,
+        response.adult_confirmed,
+        response.signature_key,
+        response.signed_at,
+        response.search_text,
+        response.receipt_no,
+        metadata.receipt_token,
+        metadata.request_hash,
+        response.content_hash,
+        metadata.client_address,
+        metadata.user_agent,
+        response.answers,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns the event's counts, and whether the participant has several valid responses.
+pub(super) async fn get_counts_and_duplicate_flag(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+    participant_id: ParticipantId,
+) -> sqlx::Result<(ResponseCounts, bool)> {
+    let row = sqlx::query!(
+        r#"SELECT response_count AS "response_count: u32",
+            authorized_count AS "authorized_count: u32",
+            participant_count AS "participant_count: u32",
+            EXISTS (
+                SELECT 1 FROM responses WHERE participant_id = ? AND status = 'valid'
+                LIMIT 1 OFFSET 1
+            ) AS "has_duplicate!: bool"
+        FROM events WHERE id = ?"#,
+        participant_id,
+        event_id,
+    )
+    .fetch_one(connection)
+    .await?;
+    let counts = ResponseCounts::new(
+        row.response_count,
+        row.authorized_count,
+        row.participant_count,
+    );
+    Ok((counts, row.has_duplicate))
+}
+
+pub(super) async fn count_replaced_responses(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+) -> sqlx::Result<u32> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count: u32" FROM responses WHERE event_id = ? AND is_replaced"#,
+        event_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+/// Voids a valid response. Without a `reason`, it is marked as replaced by the guardian.
+pub(super) async fn void_response(
+    connection: &mut SqliteConnection,
+    response_id: ResponseId,
+    reason: Option<&str>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE responses SET status = 'void', void_reason = ?1, is_replaced = ?1 IS NULL
+        WHERE id = ?2 AND status = 'valid'",
+        reason,
+        response_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub(super) async fn delete_response(
+    connection: &mut SqliteConnection,
+    response_id: ResponseId,
+) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM responses WHERE id = ?", response_id)
+        .execute(connection)
+        .await?;
+    Ok(())
+}
