@@ -7,6 +7,7 @@ use std::str::FromStr;
 use anyhow::{Context, ensure};
 use url::Url;
 
+use crate::auth::oauth::{OAuthProviders, OAuthProvidersParser};
 use crate::pages::AppLinkConfig;
 use crate::rate_limits::RateLimitConfig;
 
@@ -26,6 +27,22 @@ pub struct Config {
     /// Sender of the sign-in mail, such as "Pode Ir <acesso@podeir.example>"
     #[arg(long, env)]
     pub mail_from: lettre::message::Mailbox,
+
+    /// Social login providers, as a JSON array
+    #[arg(long, env, hide_env_values = true, default_value = "[]", value_parser = OAuthProvidersParser)]
+    pub oauth_providers: OAuthProviders,
+
+    /// Where a social login that the app started ends
+    #[arg(long, env, default_value = "podeir://auth")]
+    pub oauth_app_redirect_url: Url,
+
+    /// Directory of the daily backups; none are made without it
+    #[arg(long, env)]
+    pub backup_directory: Option<PathBuf>,
+
+    /// Days after which a daily backup is deleted
+    #[arg(long, env, default_value_t = 14, value_parser = clap::value_parser!(u16).range(1..))]
+    pub backup_retention_days: u16,
 
     /// Bundle of the pages' scripts and styles
     #[arg(long, env, default_value_os_t = get_default_assets_directory())]

@@ -9,6 +9,7 @@ pub mod events;
 pub mod extractors;
 mod health;
 mod id;
+pub mod jobs;
 pub mod language;
 pub mod mail;
 pub mod media;

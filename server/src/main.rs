@@ -1,11 +1,12 @@
 use std::net::SocketAddr;
+use std::path::PathBuf;
 use std::sync::Arc;
 
 use anyhow::Context;
 use clap::{CommandFactory, FromArgMatches, Parser, Subcommand};
 use podeir_server::clock::SystemClock;
 use podeir_server::config::Config;
-use podeir_server::database::Database;
+use podeir_server::database::{Database, create_backup};
 use podeir_server::mail::SmtpTransport;
 use podeir_server::router::build_router;
 use podeir_server::state::AppState;
@@ -34,6 +35,15 @@ struct ServeArguments {
 
 #[derive(Subcommand)]
 enum Command {
+    /// Write a checked copy of the database; the server may be running
+    Backup {
+        /// File to create
+        path: PathBuf,
+
+        /// sqlite:// path of the database
+        #[arg(long, env)]
+        database_url: String,
+    },
     /// Print the OpenAPI document
     Openapi,
 }
@@ -49,6 +59,7 @@ async fn main() -> anyhow::Result<()> {
         return run_server(ServeArguments::from_arg_matches(&matches)?).await;
     }
     match Command::from_arg_matches(&matches)? {
+        Command::Backup { path, database_url } => create_backup(&database_url, &path).await?,
         Command::Openapi => print!("{}", openapi::render_document()),
     }
     Ok(())

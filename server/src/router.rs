@@ -26,6 +26,8 @@ pub(crate) fn build_api_routes() -> OpenApiRouter<AppState> {
         .merge(crate::events::routes())
         .merge(crate::responses::routes())
         .merge(crate::media::routes())
+        .merge(crate::auth::routes())
+        .merge(crate::websocket::routes())
         .merge(crate::health::routes())
         .merge(crate::openapi::routes())
 }

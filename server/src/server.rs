@@ -2,14 +2,20 @@
 
 use std::io::IsTerminal;
 use std::net::SocketAddr;
+use std::time::Duration;
 
 use axum::Router;
 use axum::serve::ListenerExt;
+use futures_util::FutureExt;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
 
+use crate::jobs;
 use crate::state::AppState;
+
+/// How long a shutdown waits for requests and mail in progress.
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(8);
 
 /// Logs to standard output at the level in `RUST_LOG`.
 pub fn init_logging() {
@@ -21,25 +27,43 @@ pub fn init_logging() {
         .init();
 }
 
-/// Serves `router` until SIGINT or SIGTERM, then finishes the requests in progress.
+/// Serves `router` and runs the jobs until SIGINT or SIGTERM, then finishes the work in progress.
 pub async fn serve(listener: TcpListener, router: Router, state: AppState) -> anyhow::Result<()> {
-    let mut interrupt = signal(SignalKind::interrupt())?;
-    let mut terminate = signal(SignalKind::terminate())?;
+    let shutdown_signal = listen_for_shutdown_signal()?.shared();
+    let mut scheduler = jobs::start_scheduler(&state).await?;
     println!("Listening on http://{}", listener.local_addr()?);
+
     let listener = listener.tap_io(|stream| {
         stream.set_nodelay(true).ok();
     });
-    axum::serve(
-        listener,
-        router.into_make_service_with_connect_info::<SocketAddr>(),
-    )
-    .with_graceful_shutdown(async move {
+    let service = router.into_make_service_with_connect_info::<SocketAddr>();
+    let serve_and_drain = async {
+        axum::serve(listener, service)
+            .with_graceful_shutdown(shutdown_signal.clone())
+            .await?;
+        state.outbox.wait_until_empty().await;
+        anyhow::Ok(())
+    };
+    let deadline = shutdown_signal
+        .clone()
+        .then(|()| tokio::time::sleep(SHUTDOWN_TIMEOUT));
+    tokio::select! {
+        result = serve_and_drain => result?,
+        () = deadline => tracing::warn!("requests or mail were unfinished after {SHUTDOWN_TIMEOUT:?}"),
+    }
+
+    scheduler.shutdown().await?;
+    state.database.close().await;
+    Ok(())
+}
+
+fn listen_for_shutdown_signal() -> std::io::Result<impl Future<Output = ()>> {
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    Ok(async move {
         tokio::select! {
             _ = interrupt.recv() => {}
             _ = terminate.recv() => {}
         }
     })
-    .await?;
-    state.database.close().await;
-    Ok(())
 }

@@ -7,7 +7,7 @@ use crate::auth::SessionKeys;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
-use crate::mail::MailTransport;
+use crate::mail::{MailTransport, Outbox};
 use crate::pages::AssetManifest;
 use crate::rate_limits::RateLimiters;
 use crate::websocket::Hub;
@@ -19,7 +19,7 @@ pub struct Services {
     pub config: Config,
     pub database: Database,
     pub clock: Arc<dyn Clock>,
-    pub mail_transport: Arc<dyn MailTransport>,
+    pub outbox: Outbox,
     pub hub: Hub,
     pub rate_limiters: RateLimiters,
     pub(crate) asset_manifest: AssetManifest,
@@ -34,6 +34,7 @@ impl AppState {
         mail_transport: Arc<dyn MailTransport>,
     ) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(Services {
+            outbox: Outbox::new(mail_transport, clock.clone()),
             hub: Hub::default(),
             rate_limiters: RateLimiters::new(&config.rate_limits, &clock),
             session_keys: SessionKeys::new(config.session_secret.as_bytes())?,
@@ -41,7 +42,6 @@ impl AppState {
             config,
             database,
             clock,
-            mail_transport,
         })))
     }
 }

@@ -1,12 +1,18 @@
 //! Accounts.
 
+use std::ops::RangeInclusive;
+
 use chrono::{DateTime, Utc};
 use serde::Serialize;
 use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 
 use super::EmailAddress;
-use crate::error::{ApiError, ApiResult};
+use crate::error::{ApiError, ApiResult, FieldErrorCode, FieldErrors};
+use crate::state::AppState;
+use crate::text::clean_line;
+
+const DISPLAY_NAME_LENGTH: RangeInclusive<usize> = 2..=100;
 
 crate::define_id!(UserId);
 
@@ -50,4 +56,59 @@ pub(super) async fn find_or_create_user(
     )
     .fetch_one(connection)
     .await
+}
+
+pub async fn update_display_name(
+    state: &AppState,
+    user_id: UserId,
+    display_name: &str,
+) -> ApiResult<User> {
+    let display_name = clean_line(display_name);
+    let mut errors = FieldErrors::default();
+    errors.check_length("displayName", &display_name, DISPLAY_NAME_LENGTH);
+    errors.into_result()?;
+
+    state
+        .database
+        .write(async move |connection| {
+            sqlx::query!(
+                "UPDATE users SET display_name = ? WHERE id = ?",
+                display_name,
+                user_id
+            )
+            .execute(&mut *connection)
+            .await?;
+            get_user(connection, user_id).await
+        })
+        .await
+}
+
+/// Deletes the account with its sessions, events and responses, once `confirmation_email` is its
+/// own address. The maintenance job then erases its media.
+pub async fn delete_account(
+    state: &AppState,
+    user_id: UserId,
+    confirmation_email: &str,
+) -> ApiResult<()> {
+    let confirmation = EmailAddress::parse(confirmation_email);
+    let shared_state = state.clone();
+    state
+        .database
+        .write_then(
+            async move |connection| {
+                let user = get_user(connection, user_id).await?;
+                if !confirmation.is_ok_and(|email| email.as_str() == user.email) {
+                    return Err(ApiError::field(
+                        "confirmationEmail",
+                        FieldErrorCode::EmailMismatch,
+                    ));
+                }
+                sqlx::query!("DELETE FROM users WHERE id = ?", user_id)
+                    .execute(connection)
+                    .await?;
+                Ok(())
+            },
+            move |()| shared_state.hub.end_all_sessions(user_id),
+        )
+        .await
 }

@@ -1,5 +1,6 @@
 //! SQLite: a pool for reads, and one group-committing writer for every write.
 
+mod backup;
 mod writer;
 
 use std::str::FromStr;
@@ -12,6 +13,7 @@ use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, S
 use sqlx::{ConnectOptions, Sqlite, SqliteConnection, SqlitePool, Transaction};
 
 use crate::error::ApiResult;
+pub use backup::create_backup;
 use writer::Writer;
 pub use writer::{WRITE_QUEUE_CAPACITY, WriteClosure};
 
@@ -24,6 +26,7 @@ const WAIT_TIMEOUT: Duration = Duration::from_secs(5);
 const ROW_BUFFER_SIZE: usize = 1024;
 
 pub struct Database {
+    url: String,
     readers: SqlitePool,
     writer: Writer,
 }
@@ -55,7 +58,15 @@ impl Database {
             .test_before_acquire(false)
             .connect_lazy_with(options.read_only(true).row_buffer_size(ROW_BUFFER_SIZE));
         let writer = Writer::spawn(connection);
-        Ok(Self { readers, writer })
+        Ok(Self {
+            url: database_url.to_owned(),
+            readers,
+            writer,
+        })
+    }
+
+    pub fn url(&self) -> &str {
+        &self.url
     }
 
     /// Returns a read-only connection. Drop it before awaiting a write or another reader.

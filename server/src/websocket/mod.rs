@@ -2,6 +2,8 @@
 
 mod hub;
 mod message;
+mod socket;
 
 pub use hub::{Hub, Subscription};
 pub use message::ServerMessage;
+pub(crate) use socket::routes;
