@@ -10,8 +10,8 @@ use tokio_cron_scheduler::{Job, JobScheduler};
 
 pub use backups::run_daily_backup;
 
-use crate::auth;
 use crate::state::AppState;
+use crate::{auth, media};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 /// The job does nothing once the day has its backup, so a failure or downtime delays it an hour.
@@ -43,6 +43,7 @@ pub async fn run_maintenance(state: AppState) -> anyhow::Result<()> {
     state.rate_limiters.remove_idle_entries();
     state.hub.remove_closed_sockets();
     auth::delete_expired_credentials(&state).await?;
+    media::erase_expired_media(&state).await?;
     state
         .database
         .checkpoint()
