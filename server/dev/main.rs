@@ -13,7 +13,6 @@ use std::sync::Arc;
 use anyhow::Context;
 use axum::http::{HeaderValue, header};
 use clap::Parser;
-use podeir_server::clock::SystemClock;
 use podeir_server::config::Config;
 use podeir_server::database::Database;
 use podeir_server::router::build_router;
@@ -23,6 +22,7 @@ use tokio::net::TcpListener;
 use tower_http::cors::CorsLayer;
 
 use crate::mailbox::Mailbox;
+use crate::seed::SeedClock;
 
 /// SQLite's `memdb` VFS shares one in-memory database among the connections of a process.
 const IN_MEMORY_DATABASE_URL: &str = "sqlite:///podeir?vfs=memdb";
@@ -90,15 +90,11 @@ async fn main() -> anyhow::Result<()> {
 
     let config = build_config(&arguments, address)?;
     let database = open_database(&arguments).await?;
+    let clock = Arc::new(SeedClock::default());
     let mailbox = Mailbox::default();
-    let state = AppState::new(
-        config,
-        database,
-        Arc::new(SystemClock),
-        Arc::new(mailbox.clone()),
-    )?;
+    let state = AppState::new(config, database, clock.clone(), Arc::new(mailbox.clone()))?;
     if !arguments.no_seed {
-        seed::seed_database(&state).await?;
+        seed::seed_database(&state, &clock).await?;
         println!("Test login: {}", seed::TEST_EMAIL);
     }
 
