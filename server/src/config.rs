@@ -44,6 +44,10 @@ pub struct Config {
     #[arg(long, env, default_value_t = 14, value_parser = clap::value_parser!(u16).range(1..))]
     pub backup_retention_days: u16,
 
+    /// Operator's contact for privacy requests, shown on /privacy
+    #[arg(long, env)]
+    pub privacy_contact: Option<String>,
+
     /// Bundle of the pages' scripts and styles
     #[arg(long, env, default_value_os_t = get_default_assets_directory())]
     pub assets_directory: PathBuf,

@@ -53,7 +53,7 @@
   display: flex;
   align-items: center;
 
-  & > * + * {
+  & > :not([hidden]) ~ * {
     margin-left: 12px;
   }
 }

@@ -5,7 +5,11 @@ mod app_links;
 mod assets;
 mod context;
 mod error_page;
+mod event_page;
 mod format;
+mod privacy;
+mod signed_copy;
+mod terms;
 
 use askama::Template;
 use axum::Router;
@@ -28,7 +32,10 @@ const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; script-src 'self'; st
     frame-ancestors 'none'";
 
 pub fn routes(state: &AppState) -> Router<AppState> {
-    let pages = Router::new();
+    let pages = Router::new()
+        .merge(event_page::routes())
+        .merge(privacy::routes())
+        .merge(signed_copy::routes());
     pages
         .layer((
             SetResponseHeaderLayer::if_not_present(

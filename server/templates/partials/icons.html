@@ -8,6 +8,7 @@
   <symbol id="icon-chevron-right" viewBox="0 0 24 24"><path d="m9 5 7 7-7 7"/></symbol>
   <symbol id="icon-clock" viewBox="0 0 24 24"><path d="M3 12a9 9 0 1 0 18 0 9 9 0 0 0-18 0m9-5v5l3.5 2"/></symbol>
   <symbol id="icon-close" viewBox="0 0 24 24"><path d="m6 6 12 12M6 18 18 6"/></symbol>
+  <symbol id="icon-document" viewBox="0 0 24 24"><path d="M13 3H7a2 2 0 0 0-2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V9Zm0 0v4a2 2 0 0 0 2 2h4M9 13.5h6M9 17h4"/></symbol>
   <symbol id="icon-download" viewBox="0 0 24 24"><path d="M13 3H7a2 2 0 0 0-2 2v14a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V9Zm0 0v4a2 2 0 0 0 2 2h4m-7 3v6m-2.5-2.5L12 18l2.5-2.5"/></symbol>
   <symbol id="icon-hourglass" viewBox="0 0 24 24"><path d="M6 3h12M6 21h12M7.5 3v3.5L12 12l4.5-5.5V3m-9 18v-3.5L12 12l4.5 5.5V21"/></symbol>
   <symbol id="icon-info" viewBox="0 0 24 24"><path d="M3 12a9 9 0 1 0 18 0 9 9 0 0 0-18 0m9-1v5.5m0-9h.01"/></symbol>

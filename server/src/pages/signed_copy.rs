@@ -1,0 +1,124 @@
+//! The guardian's copy: one response as it was signed.
+
+use askama::Template;
+use axum::Router;
+use axum::extract::State;
+use axum::response::Html;
+use axum::routing::get;
+use base64::Engine;
+use base64::engine::general_purpose::STANDARD;
+
+use super::{PageContext, render_page};
+use crate::error::ApiResult;
+use crate::events::{PublicEvent, Question, QuestionType, Terms};
+use crate::extractors::Path;
+use crate::responses::{Response, ResponseStatus, get_signed_copy};
+use crate::state::AppState;
+
+/// The print styles of `web/document/print.css`, from the largest type down: the class, the
+/// characters in a line, and the lines of terms and answers that fit on one A4 page.
+const PRINT_DENSITIES: [(&str, usize, usize); 3] = [
+    ("print-regular", 95, 26),
+    ("print-compact", 58, 72),
+    ("print-dense", 48, 165),
+];
+/// Fits the longest terms and answers, by printing line breaks as spaces.
+const DENSEST_PRINT_CLASS: &str = "print-dense print-minimal";
+
+pub fn routes() -> Router<AppState> {
+    Router::new().route("/r/{token}", get(show_signed_copy))
+}
+
+async fn show_signed_copy(
+    State(state): State<AppState>,
+    page: PageContext,
+    Path(token): Path<String>,
+) -> ApiResult<Html<String>> {
+    let copy = get_signed_copy(&state, &token).await?;
+    render_page(&SignedCopyPage {
+        page,
+        response: copy.response,
+        terms: copy.terms.terms,
+        event: copy.event,
+        signature_base64: STANDARD.encode(copy.signature_png),
+    })
+}
+
+#[derive(Template)]
+#[template(path = "signed_copy.html")]
+struct SignedCopyPage {
+    page: PageContext,
+    response: Response,
+    /// The version that was signed. `event` has the current one.
+    terms: Terms,
+    event: PublicEvent,
+    signature_base64: String,
+}
+
+impl SignedCopyPage {
+    fn describe_decision(&self) -> String {
+        let name = if self.response.authorized {
+            "status_yes"
+        } else {
+            "status_no"
+        };
+        self.page.translate_for_kind(&self.terms.kind, name)
+    }
+
+    fn select_decision_tone(&self) -> &'static str {
+        match (self.response.status, self.response.authorized) {
+            (ResponseStatus::Void, _) => "is-void",
+            (ResponseStatus::Valid, true) => "tone-success",
+            (ResponseStatus::Valid, false) => "tone-danger",
+        }
+    }
+
+    fn format_signed_at(&self) -> String {
+        let (signed_at, time_zone) = (&self.response.signed_at, &self.terms.time_zone);
+        let offset = signed_at.with_timezone(time_zone).format("%:z");
+        format!(
+            "{} (UTC{offset})",
+            self.page.format_instant(signed_at, time_zone)
+        )
+    }
+
+    /// Returns each question's label and answer. A decline is asked no questions.
+    fn list_answers(&self) -> Vec<(&str, String)> {
+        if !self.response.authorized {
+            return Vec::new();
+        }
+        self.terms
+            .questions
+            .iter()
+            .map(|question| (question.label.as_str(), self.describe_answer(question)))
+            .collect()
+    }
+
+    fn describe_answer(&self, question: &Question) -> String {
+        match self.response.answers.get(&question.id) {
+            None => self.page.translate("copy.unanswered"),
+            Some(answer) if question.question_type == QuestionType::YesNo => {
+                self.page.translate(format!("pages.{answer}"))
+            }
+            Some(answer) => answer.clone(),
+        }
+    }
+
+    /// Returns the class with the largest type at which the copy prints on one page.
+    fn select_print_density(&self) -> &'static str {
+        let mut text = self.terms.description.clone();
+        for (label, answer) in self.list_answers() {
+            text.push_str(&format!("\n{label}\n{answer}"));
+        }
+        PRINT_DENSITIES
+            .into_iter()
+            .find(|&(_, line_length, line_count)| count_lines(&text, line_length) <= line_count)
+            .map_or(DENSEST_PRINT_CLASS, |(class, ..)| class)
+    }
+}
+
+fn count_lines(text: &str, line_length: usize) -> usize {
+    text.lines()
+        .map(|line| line.chars().count().div_ceil(line_length).max(1))
+        .sum()
+}

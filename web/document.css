@@ -1,0 +1,3 @@
+/* The guardian's copy and the privacy page. */
+@import './document/screen.css';
+@import './document/print.css';
