@@ -11,6 +11,7 @@ use super::{
 use crate::auth::{UserId, users};
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::media::{self, MediaKey};
+use crate::roster::copy_roster;
 use crate::state::AppState;
 use crate::websocket::ServerMessage;
 
@@ -85,6 +86,7 @@ pub async fn duplicate_event(
             ..source.details.clone()
         };
         let mut copy = insert_draft(connection, owner_id, copy_id, details, now).await?;
+        copy.roster_count = copy_roster(connection, source_id, copy_id).await?;
         if let Some(source_key) = &source.details.invite_image_key {
             let key = media::queries::copy_invitation(connection, source_key, copy_id).await?;
             copy.details.invite_image_key = Some(key);

@@ -2,6 +2,7 @@
 
 mod client;
 mod form;
+pub mod labels;
 mod listing;
 mod model;
 mod paper;

@@ -13,6 +13,7 @@ use super::{Answers, Client, Response, ResponseId, ResponseSource, queries};
 use crate::auth::UserId;
 use crate::error::{ApiError, ApiResult, FieldErrorCode, FieldErrors};
 use crate::events::{self, EventDetails, EventId, EventStatus};
+use crate::roster::RosterEntryId;
 use crate::state::AppState;
 
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
@@ -28,6 +29,8 @@ pub struct PaperAnswer {
     pub authorized: bool,
     #[schema(value_type = Option<std::collections::BTreeMap<String, String>>)]
     pub answers: Option<Answers>,
+    /// Links the answer to this roster entry, however the name is spelled.
+    pub roster_entry_id: Option<RosterEntryId>,
 }
 
 enum Outcome {
@@ -88,6 +91,7 @@ async fn store_paper_answer(
         form: answer.validate(&event.details)?,
         source: ResponseSource::Paper,
         signature: None,
+        roster_entry_id: answer.roster_entry_id,
         signed_at: now,
         request_hash,
         client,

@@ -4,9 +4,10 @@ use super::ParticipantId;
 use crate::events::EventId;
 use crate::text::PhoneNumber;
 
-/// Returns the participant of a stored response with the same normalized name and class, or a
-/// new one. Following stored responses makes a merge hold for later ones; preferring the same
-/// phone does so for a split of two children with one name.
+/// Returns the participant of a stored response with the same normalized name and class, or the
+/// one linked to a roster entry of that name, or a new one. Following stored responses makes a
+/// merge hold for later ones; preferring the same phone does so for a split of two children with
+/// one name.
 pub(super) async fn assign_participant(
     connection: &mut SqliteConnection,
     event_id: EventId,
@@ -25,7 +26,8 @@ pub(super) async fn assign_participant(
                     SELECT min(sequence) FROM responses INDEXED BY responses_by_participant_key
                     WHERE event_id = ?1 AND participant_key = ?2
                 )
-            )
+            ),
+            (SELECT participant_id FROM roster_links WHERE event_id = ?1 AND participant_key = ?2)
         ) AS "participant_id?: ParticipantId""#,
         event_id,
         participant_key,

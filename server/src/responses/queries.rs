@@ -57,6 +57,40 @@ pub async fn list_responses(
         .await
 }
 
+/// Returns at most `limit` valid responses, oldest first.
+pub async fn list_valid_responses_page(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+    offset: u32,
+    limit: u32,
+) -> sqlx::Result<Vec<Response>> {
+    select_responses!(
+        "event_id = ? AND status = 'valid' ORDER BY sequence LIMIT ? OFFSET ?",
+        event_id,
+        limit,
+        offset
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Returns those of `response_ids` that are valid responses to the event, oldest first.
+pub async fn list_valid_responses_by_id(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+    response_ids: &[ResponseId],
+) -> sqlx::Result<Vec<Response>> {
+    // The unary plus keeps SQLite from scanning the event's index instead of looking up the ids.
+    select_responses!(
+        "id IN (SELECT unhex(value, '-') FROM json_each(?)) AND +event_id = ? AND status = 'valid'
+        ORDER BY sequence",
+        sqlx::types::Json(response_ids),
+        event_id
+    )
+    .fetch_all(connection)
+    .await
+}
+
 /// Fails with `NotFound` for a response to another organizer's event too.
 pub async fn get_owned_response(
     connection: &mut SqliteConnection,

@@ -15,6 +15,8 @@ use crate::auth::UserId;
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::events::{EventId, EventRecord, ResponseCounts, Terms};
 use crate::media::MediaKey;
+use crate::participants::assign_roster_participant;
+use crate::roster::RosterEntryId;
 use crate::text::{build_participant_key, build_search_text};
 use crate::websocket::{Hub, ServerMessage};
 
@@ -33,6 +35,8 @@ pub(super) struct NewResponse {
     pub source: ResponseSource,
     /// `None` on paper.
     pub signature: Option<Signature>,
+    /// Set only on paper.
+    pub roster_entry_id: Option<RosterEntryId>,
     pub signed_at: DateTime<Utc>,
     pub request_hash: String,
     pub client: Client,
@@ -111,7 +115,13 @@ pub(super) async fn record_response(
     let class_name = form.class_name.as_deref();
     let participant_key = build_participant_key(&form.participant_name, class_name);
     let phone = form.guardian_phone.as_ref();
-    let participant_id = assign_participant(connection, event.id, &participant_key, phone).await?;
+    let named_id = assign_participant(connection, event.id, &participant_key, phone).await?;
+    let participant_id = match new_response.roster_entry_id {
+        Some(entry_id) => {
+            assign_roster_participant(connection, &event, entry_id, named_id, class_name).await?
+        }
+        None => named_id,
+    };
     let (signature_key, receipt_token) = signature
         .map(|signature| (signature.key, signature.receipt_token))
         .unzip();

@@ -133,6 +133,7 @@ async fn store_submission(
         form,
         source: submission.source,
         signature: Some(signature),
+        roster_entry_id: None,
         signed_at: now,
         request_hash,
         client,

@@ -5,6 +5,7 @@
 
 mod request;
 mod stand_ins;
+pub mod trip;
 
 use std::net::SocketAddr;
 use std::path::PathBuf;

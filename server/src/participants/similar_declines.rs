@@ -1,0 +1,57 @@
+//! Finds authorized children who may also have been declined under another spelling.
+
+use super::event_participants::ResponseGroup;
+use super::identity::{CurrentClasses, Identity};
+use super::similar_names::SimilarNameIndex;
+use super::{ConflictKind, ConsentStatus, Participant};
+
+const MAX_DECLINES_PER_PARTICIPANT: usize = 5;
+
+/// Returns pairs of indexes into `groups` and `rows`: an authorized child and a similar declined one.
+pub fn find_similar_declines(
+    groups: &[ResponseGroup],
+    rows: &[Participant],
+    classes: &CurrentClasses,
+) -> Vec<(usize, usize)> {
+    let (declined_indexes, authorized_indexes): (Vec<usize>, Vec<usize>) = (0..rows.len())
+        .partition(|&index| {
+            rows[index].consent_status == ConsentStatus::Declined
+                || rows[index].conflict_kind == Some(ConflictKind::Answer)
+        });
+    let declines: Vec<(usize, &Identity)> = declined_indexes
+        .into_iter()
+        .flat_map(|index| {
+            groups[index]
+                .identities
+                .iter()
+                .map(move |identity| (index, identity))
+        })
+        .collect();
+    let name_index =
+        SimilarNameIndex::new(declines.iter().map(|(_, identity)| identity.name.as_str()));
+
+    let mut pairs = Vec::new();
+    for authorized_index in authorized_indexes {
+        let mut similar_indexes = Vec::new();
+        for identity in &groups[authorized_index].identities {
+            let similar_declines = name_index
+                .find_similar(&identity.name)
+                .into_iter()
+                .map(|index| declines[index]);
+            similar_indexes.extend(
+                similar_declines
+                    .filter(|(_, declined)| classes.may_share_class(identity, declined))
+                    .map(|(index, _)| index),
+            );
+        }
+        similar_indexes.sort_unstable();
+        similar_indexes.dedup();
+        similar_indexes.truncate(MAX_DECLINES_PER_PARTICIPANT);
+        pairs.extend(
+            similar_indexes
+                .into_iter()
+                .map(|declined_index| (authorized_index, declined_index)),
+        );
+    }
+    pairs
+}

@@ -1,0 +1,115 @@
+//! Recognizes class names and maps them to the event's spelling.
+
+use std::collections::HashMap;
+
+use crate::text::{normalize_class, normalize_text};
+
+/// Words that teachers add or omit freely: "Turma 5º ano B" is "5B".
+const LABEL_WORDS: [&str; 8] = [
+    "turma", "classe", "sala", "ano", "serie", "class", "grade", "year",
+];
+/// Words that may follow the grade number: "1º EM", "5º B manhã".
+const QUALIFIER_WORDS: [&str; 11] = [
+    "em",
+    "ef",
+    "ensino",
+    "medio",
+    "fundamental",
+    "periodo",
+    "manha",
+    "tarde",
+    "noite",
+    "matutino",
+    "vespertino",
+];
+/// First words of class names that need no grade number: "Jardim II".
+const PRESCHOOL_WORDS: [&str; 6] = ["bercario", "maternal", "jardim", "pre", "infantil", "grupo"];
+
+pub struct ClassCatalog<'a> {
+    by_key: HashMap<String, &'a str>,
+    /// `None` marks an abbreviation that two of the event's classes share.
+    by_abbreviation: HashMap<String, Option<&'a str>>,
+}
+
+impl<'a> ClassCatalog<'a> {
+    pub fn new(event_classes: &'a [String]) -> Self {
+        let mut by_abbreviation = HashMap::new();
+        for class_name in event_classes {
+            by_abbreviation
+                .entry(abbreviate_class(class_name).concat())
+                .and_modify(|shared| *shared = None)
+                .or_insert(Some(class_name.as_str()));
+        }
+        by_abbreviation.remove("");
+        let by_key = event_classes
+            .iter()
+            .map(|name| (normalize_class(name), name.as_str()))
+            .collect();
+        Self {
+            by_key,
+            by_abbreviation,
+        }
+    }
+
+    /// Returns the event's spelling of the class in `text`.
+    pub fn find_event_class(&self, text: &str) -> Option<&'a str> {
+        self.by_key
+            .get(&normalize_class(text))
+            .copied()
+            .or_else(|| *self.by_abbreviation.get(&abbreviate_class(text).concat())?)
+    }
+
+    /// A bare number is never a class here, because it may be a roll number.
+    pub fn is_class(&self, text: &str) -> bool {
+        text.contains(|character: char| character.is_alphabetic() || character == '°')
+            && (self.find_event_class(text).is_some() || has_class_form(text))
+    }
+}
+
+/// Returns the normalized words of `text` without label words and typed ordinal suffixes.
+fn abbreviate_class(text: &str) -> Vec<String> {
+    let normalized = normalize_text(text);
+    let words: Vec<&str> = normalized
+        .split(|c: char| !c.is_alphanumeric())
+        .filter(|word| !word.is_empty())
+        .collect();
+    let mut abbreviation = Vec::new();
+    for (index, word) in words.iter().enumerate() {
+        let (number, suffix) = split_leading_number(word);
+        let is_ordinal = !number.is_empty()
+            && (matches!(suffix, "o" | "st" | "nd" | "rd" | "th")
+                || (suffix == "a" && words.get(index + 1) == Some(&"serie")));
+        if !number.is_empty() {
+            abbreviation.push(number.to_owned());
+        }
+        if !suffix.is_empty() && !is_ordinal && !LABEL_WORDS.contains(&suffix) {
+            abbreviation.push(suffix.to_owned());
+        }
+    }
+    abbreviation
+}
+
+fn split_leading_number(word: &str) -> (&str, &str) {
+    word.split_at(
+        word.find(|character: char| !character.is_ascii_digit())
+            .unwrap_or(word.len()),
+    )
+}
+
+fn has_class_form(text: &str) -> bool {
+    let abbreviation = abbreviate_class(text);
+    let Some((first_word, other_words)) = abbreviation.split_first() else {
+        return false;
+    };
+    let is_section = |word: &String| {
+        word.chars().count() == 1
+            || matches!(word.as_str(), "ii" | "iii" | "iv")
+            || QUALIFIER_WORDS.contains(&word.as_str())
+    };
+    let is_grade = first_word.len() <= 2 && first_word.parse::<u8>().is_ok();
+    // "Jardim" alone is also a surname.
+    let is_preschool = PRESCHOOL_WORDS.contains(&first_word.as_str())
+        && (first_word != "jardim" || !other_words.is_empty());
+    let is_labelled = normalize_text(text).starts_with("turma ") && abbreviation.len() <= 3;
+    is_labelled || ((is_grade || is_preschool) && other_words.iter().all(is_section))
+}

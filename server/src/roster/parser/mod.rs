@@ -1,0 +1,190 @@
+//! Reads a class list pasted from a document, a chat message or a spreadsheet.
+
+mod classes;
+mod header;
+mod line;
+mod name_cell;
+mod rows;
+#[cfg(test)]
+mod tests;
+
+use std::collections::{HashMap, HashSet};
+
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use self::classes::ClassCatalog;
+use self::header::parse_header;
+use self::line::{Line, LineReader};
+use self::name_cell::{NameCell, parse_name_cell};
+use self::rows::{Row, split_rows};
+use super::{CLASS_LENGTH, MAX_ENTRY_COUNT, NAME_LENGTH};
+use crate::text::{normalize_class, normalize_text};
+
+/// The rows above a header are titles when there are at most this many.
+const MAX_TITLE_ROW_COUNT: usize = 8;
+/// Leaves room for headings and repeated names around a full roster.
+const MAX_ROW_COUNT: usize = 2 * MAX_ENTRY_COUNT;
+
+#[derive(Debug, thiserror::Error)]
+#[error("the text has more than {MAX_ENTRY_COUNT} names or {MAX_ROW_COUNT} rows")]
+pub struct RosterTooLong;
+
+#[derive(Debug, Default, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct RosterPreview {
+    pub entries: Vec<PreviewEntry>,
+    pub skipped_lines: Vec<SkippedLine>,
+    /// Classes in the text that the event does not have. Empty when the event has no classes.
+    pub unknown_classes: Vec<String>,
+}
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PreviewEntry {
+    pub participant_name: String,
+    #[schema(required)]
+    pub class_name: Option<String>,
+}
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SkippedLine {
+    pub line_number: usize,
+    pub text: String,
+    pub reason: SkipReason,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum SkipReason {
+    Header,
+    Duplicate,
+    Invalid,
+}
+
+/// Every non-blank line of `text` becomes an entry or a skipped line.
+pub fn parse_roster(text: &str, event_classes: &[String]) -> Result<RosterPreview, RosterTooLong> {
+    let classes = ClassCatalog::new(event_classes);
+    let rows = split_inline_list(split_rows(text), &classes);
+    if rows.len() > MAX_ROW_COUNT {
+        return Err(RosterTooLong);
+    }
+    let reader = LineReader::new(&rows, &classes);
+    let title_row_count = rows
+        .iter()
+        .take(MAX_TITLE_ROW_COUNT + 1)
+        .position(|row| parse_header(row).is_some())
+        .unwrap_or(0);
+
+    let mut builder = PreviewBuilder::default();
+    let mut header = None;
+    let mut heading_class = None;
+    for (index, row) in rows.iter().enumerate() {
+        let line = if index < title_row_count {
+            reader.read_title(row)
+        } else {
+            reader.read_line(row, header.as_ref())
+        };
+        match line {
+            Line::Header(columns) => {
+                header = Some(columns);
+                builder.skip_row(row, SkipReason::Header);
+            }
+            Line::Title { class_name } => {
+                heading_class = class_name.or(heading_class);
+                builder.skip_row(row, SkipReason::Header);
+            }
+            Line::Entry(mut entry) => {
+                entry.class_name = entry.class_name.or_else(|| heading_class.clone());
+                builder.add_entry(row, entry, &classes);
+            }
+            Line::Invalid => builder.skip_row(row, SkipReason::Invalid),
+        }
+    }
+    if builder.preview.entries.len() > MAX_ENTRY_COUNT {
+        return Err(RosterTooLong);
+    }
+    if event_classes.is_empty() {
+        builder.preview.unknown_classes.clear();
+    }
+    Ok(builder.preview)
+}
+
+/// Gives each name of a one-line list ("Ana Souza, Bruno Lima, Carla Dias") its own row.
+fn split_inline_list(rows: Vec<Row>, classes: &ClassCatalog) -> Vec<Row> {
+    let [row] = rows.as_slice() else {
+        return rows;
+    };
+    let names: Option<Vec<NameCell>> = row
+        .iter_filled_cells()
+        .map(|cell| parse_name_cell(cell, classes).filter(|_| !classes.is_class(cell)))
+        .collect();
+    let is_list =
+        names.is_some_and(|names| names.len() > 2 || names.iter().all(NameCell::has_surname));
+    if !is_list || parse_header(row).is_some() {
+        return rows;
+    }
+    row.iter_filled_cells()
+        .map(|cell| Row {
+            line_number: row.line_number,
+            text: cell.to_owned(),
+            cells: vec![cell.to_owned()],
+        })
+        .collect()
+}
+
+#[derive(Default)]
+struct PreviewBuilder {
+    preview: RosterPreview,
+    entry_keys: HashSet<(String, Option<String>)>,
+    /// The first spelling of each unknown class, by its normalized form.
+    unknown_class_spellings: HashMap<String, String>,
+}
+
+impl PreviewBuilder {
+    fn skip_row(&mut self, row: &Row, reason: SkipReason) {
+        self.preview.skipped_lines.push(SkippedLine {
+            line_number: row.line_number,
+            text: row.text.clone(),
+            reason,
+        });
+    }
+
+    fn add_entry(&mut self, row: &Row, entry: NameCell, classes: &ClassCatalog) {
+        let class_length = entry
+            .class_name
+            .as_ref()
+            .map_or(0, |name| name.chars().count());
+        if !NAME_LENGTH.contains(&entry.name.chars().count())
+            || !CLASS_LENGTH.contains(&class_length)
+        {
+            return self.skip_row(row, SkipReason::Invalid);
+        }
+        let class_name = entry.class_name.map(|name| self.spell_class(name, classes));
+        if !self
+            .entry_keys
+            .insert((normalize_text(&entry.name), class_name.clone()))
+        {
+            return self.skip_row(row, SkipReason::Duplicate);
+        }
+        self.preview.entries.push(PreviewEntry {
+            participant_name: entry.name,
+            class_name,
+        });
+    }
+
+    fn spell_class(&mut self, class_name: String, classes: &ClassCatalog) -> String {
+        if let Some(event_class) = classes.find_event_class(&class_name) {
+            return event_class.to_owned();
+        }
+        let spelling = self
+            .unknown_class_spellings
+            .entry(normalize_class(&class_name))
+            .or_insert_with(|| {
+                self.preview.unknown_classes.push(class_name.clone());
+                class_name
+            });
+        spelling.clone()
+    }
+}

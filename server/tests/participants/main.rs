@@ -1,0 +1,10 @@
+mod consent;
+mod csv_export;
+mod merging;
+mod ownership;
+mod roster;
+mod roster_matching;
+mod signed_forms;
+#[path = "../support/mod.rs"]
+mod support;
+mod waiting_list;
