@@ -124,6 +124,7 @@ CREATE TABLE responses (
 CREATE INDEX responses_by_event ON responses (event_id);
 CREATE INDEX responses_by_participant_key ON responses (event_id, participant_key, guardian_phone);
 CREATE INDEX responses_by_participant ON responses (participant_id, status);
+CREATE INDEX replaced_responses ON responses (event_id) WHERE is_replaced;
 
 -- The triggers keep the event's counts current, whichever statement changes a
 -- response. A valid response is deleted only together with its event.

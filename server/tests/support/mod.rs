@@ -3,6 +3,8 @@
 // Each test binary compiles this module and uses a part of it.
 #![allow(dead_code, unused_imports)]
 
+mod events;
+mod images;
 mod request;
 mod stand_ins;
 pub mod trip;
@@ -23,6 +25,10 @@ use podeir_server::websocket::Subscription;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 
+pub use events::{
+    build_event_input, build_event_path, build_form, get_receipt_token, get_string, merge_json,
+};
+pub use images::{build_invitation_jpeg, build_signature_png, encode_image};
 pub use request::{TestRequest, TestResponse};
 pub use stand_ins::{TestClock, TestMailbox};
 

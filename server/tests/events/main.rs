@@ -1,0 +1,47 @@
+//! Events, responses and media, through the real router.
+
+#[path = "../support/mod.rs"]
+mod support;
+
+mod submission;
+
+use serde_json::{Value, json};
+use support::{TestApp, TestUser, build_invitation_jpeg, get_string};
+
+async fn start_with_organizer() -> (TestApp, TestUser) {
+    let app = TestApp::start().await;
+    let organizer = app.sign_in("helena@escola.example").await;
+    (app, organizer)
+}
+
+async fn start_with_open_event() -> (TestApp, TestUser, Value) {
+    let (app, organizer) = start_with_organizer().await;
+    let event = app.publish_event(&organizer, json!({})).await;
+    (app, organizer, event)
+}
+
+/// Returns the key of a new, unattached invitation.
+async fn upload_invitation(app: &TestApp, user: &TestUser) -> String {
+    let response = app
+        .post_invitation(user, &build_invitation_jpeg(64, 48))
+        .await;
+    get_string(&response.assert_status(201).json(), "key").to_owned()
+}
+
+async fn get_public_event(app: &TestApp, event: &Value) -> support::TestResponse {
+    let path = format!("/public/events/{}", get_string(event, "code"));
+    app.get(&path).send().await
+}
+
+/// Returns the array of `field` of each row.
+fn collect_field<'a>(rows: impl IntoIterator<Item = &'a Value>, field: &str) -> Value {
+    rows.into_iter().map(|row| row[field].clone()).collect()
+}
+
+/// Asserts that `actual` has every top-level field of `expected`.
+#[track_caller]
+fn assert_fields(actual: &Value, expected: Value) {
+    for (field, value) in expected.as_object().unwrap() {
+        assert_eq!(actual.get(field), Some(value), "field {field} of {actual}");
+    }
+}
