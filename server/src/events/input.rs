@@ -57,7 +57,7 @@ pub struct EventInput {
     pub location: Option<String>,
     pub transport_options: Option<Vec<String>>,
     pub classes: Option<Vec<String>>,
-    pub expected_count: Option<u32>,
+    pub expected_count: Option<i64>,
     pub deadline: Option<DateTime<Utc>>,
     pub invite_image_key: Option<MediaKey>,
     pub questions: Option<Vec<Question>>,
@@ -82,7 +82,9 @@ impl EventInput {
                 &mut errors,
             ),
             classes: CLASSES.parse("classes", &self.classes.unwrap_or_default(), &mut errors),
-            expected_count: self.expected_count,
+            expected_count: self
+                .expected_count
+                .and_then(|count| parse_expected_count(count, &mut errors)),
             deadline: self.deadline,
             invite_image_key: self.invite_image_key,
             questions: parse_questions(&self.questions.unwrap_or_default(), &mut errors),
@@ -100,11 +102,6 @@ fn check_limits(details: &EventDetails, errors: &mut FieldErrors) {
     errors.check_length("description", &details.description, DESCRIPTION_LENGTH);
     errors.check_length("location", &details.location, LOCATION_LENGTH);
 
-    if let Some(count) = details.expected_count
-        && !(1..=MAX_VALID_RESPONSE_COUNT).contains(&count)
-    {
-        errors.add("expectedCount", FieldErrorCode::OutOfRange);
-    }
     for (path, year) in [
         ("date", details.date.map(|date| date.year())),
         ("deadline", details.deadline.map(|deadline| deadline.year())),
@@ -113,6 +110,16 @@ fn check_limits(details: &EventDetails, errors: &mut FieldErrors) {
             errors.add(path, FieldErrorCode::OutOfRange);
         }
     }
+}
+
+fn parse_expected_count(input: i64, errors: &mut FieldErrors) -> Option<u32> {
+    let count = u32::try_from(input)
+        .ok()
+        .filter(|count| (1..=MAX_VALID_RESPONSE_COUNT).contains(count));
+    if count.is_none() {
+        errors.add("expectedCount", FieldErrorCode::OutOfRange);
+    }
+    count
 }
 
 fn parse_questions(questions: &[Question], errors: &mut FieldErrors) -> Vec<Question> {

@@ -72,6 +72,10 @@ fn report<T>(path: &str, code: FieldErrorCode, errors: &mut FieldErrors) -> Opti
 fn parse_name(path: &str, input: &str, errors: &mut FieldErrors) -> String {
     let name = clean_line(input);
     errors.check_length(path, &name, NAME_LENGTH);
+    // Such a name would normalize to nothing, and so match every other one like it.
+    if !name.chars().any(char::is_alphanumeric) {
+        errors.add(path, FieldErrorCode::Invalid);
+    }
     name
 }
 

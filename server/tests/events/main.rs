@@ -3,10 +3,26 @@
 #[path = "../support/mod.rs"]
 mod support;
 
+mod counts;
+mod deletion;
+mod drafts;
+mod editing;
+mod evidence;
+mod form_rules;
+mod listing;
+mod media_access;
+mod notifications;
+mod ownership;
+mod paper_answers;
+mod public_lookup;
+mod publishing;
+mod races;
 mod submission;
+mod uploads;
+mod voiding;
 
 use serde_json::{Value, json};
-use support::{TestApp, TestUser, build_invitation_jpeg, get_string};
+use support::{TestApp, TestRequest, TestResponse, TestUser, build_invitation_jpeg, get_string};
 
 async fn start_with_organizer() -> (TestApp, TestUser) {
     let app = TestApp::start().await;
@@ -21,14 +37,18 @@ async fn start_with_open_event() -> (TestApp, TestUser, Value) {
 }
 
 /// Returns the key of a new, unattached invitation.
-async fn upload_invitation(app: &TestApp, user: &TestUser) -> String {
+async fn upload_invitation(app: &TestApp, user: &TestUser) -> Value {
     let response = app
         .post_invitation(user, &build_invitation_jpeg(64, 48))
         .await;
-    get_string(&response.assert_status(201).json(), "key").to_owned()
+    response.assert_status(201).json()["key"].take()
 }
 
-async fn get_public_event(app: &TestApp, event: &Value) -> support::TestResponse {
+fn get_media(app: &TestApp, key: &Value) -> TestRequest {
+    app.get(&format!("/media/{}", key.as_str().unwrap()))
+}
+
+async fn get_public_event(app: &TestApp, event: &Value) -> TestResponse {
     let path = format!("/public/events/{}", get_string(event, "code"));
     app.get(&path).send().await
 }
