@@ -1,0 +1,25 @@
+import {eventKeys} from '../hooks/queryKeys';
+import ApiError from '../services/ApiError';
+import {getEventDirectory} from '../utils/accountFiles';
+import {eventRemoved} from './actions';
+
+/** Removes a deleted event's cached data and files from the device. */
+export function removeEventData(eventId) {
+  return async (dispatch, getState, {platform, queryClient}) => {
+    const queryKey = eventKeys.event(eventId);
+    queryClient.setQueryData(eventKeys.list, events =>
+      events?.filter(event => event.id !== eventId),
+    );
+    queryClient.removeQueries({queryKey, type: 'inactive'});
+    // A query that a screen observes would be recreated and fetched if removed.
+    const error = new ApiError({
+      code: 'not_found',
+      message: `Event ${eventId} was deleted`,
+    });
+    for (const query of queryClient.getQueryCache().findAll({queryKey})) {
+      query.setState({status: 'error', data: undefined, error});
+    }
+    dispatch(eventRemoved(eventId));
+    await platform.files.removeDirectory(getEventDirectory(eventId));
+  };
+}

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const guardianSlice = createSlice({
+  name: 'guardian',
+  initialState: {},
+  reducers: {},
+});
