@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+import {fill, press, renderApp, server} from '../../testing/renderApp';
+
+async function requestCode(typedEmail) {
+  await fill('E-mail', typedEmail);
+  await press('Send me a code');
+  await screen.findByLabelText('6-digit code');
+  return server.readSignInCode(typedEmail.trim().toLowerCase());
+}
+
+test('the e-mailed code signs in and opens Events', async () => {
+  await renderApp();
+  await fill('6-digit code', await requestCode('Marta@Example.com '));
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
+
+test('a pasted sentence that contains the code signs in', async () => {
+  await renderApp();
+  const code = await requestCode('paste@example.com');
+  await fill('6-digit code', `For 10 minutes, your code is ${code}.`);
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
+
+test('the session survives a restart', async () => {
+  const {restart} = await renderApp();
+  await fill('6-digit code', await requestCode('restart@example.com'));
+  await screen.findByText('No events yet');
+  await restart();
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
+
+test('a wrong code is explained beside the field', async () => {
+  await renderApp();
+  const code = await requestCode('wrong@example.com');
+  await fill('6-digit code', code === '000000' ? '111111' : '000000');
+  expect(
+    await screen.findByText('That code is wrong or has expired'),
+  ).toBeOnTheScreen();
+});
+
+test('an incomplete address is explained beside the field', async () => {
+  await renderApp();
+  await fill('E-mail', 'marta@example');
+  await press('Send me a code');
+  expect(await screen.findByText(/Enter an address such as/)).toBeOnTheScreen();
+});
+
+test('Continue without account opens the Sign tab, without Events', async () => {
+  await renderApp();
+  await press('Continue without account');
+  expect(await screen.findByRole('tab', {name: 'Sign'})).toBeSelected();
+  expect(screen.queryByRole('tab', {name: 'Events'})).toBeNull();
+});
+
+test('an ended session leads to Sign-in and removes the token', async () => {
+  const organizer = await server.createOrganizer();
+  const {platform} = await renderApp({organizer});
+  await screen.findByText('No events yet');
+  await organizer.request('POST', '/auth/sign-out');
+  expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
+  expect(await platform.tokenStore.getToken()).toBeNull();
+});
+
+test('a refused social login is explained', async () => {
+  const {platform} = await renderApp();
+  platform.socialLogin.authorize.mockResolvedValue({error: 'unverified_email'});
+  await press(/Continue with [A-Z]/);
+  expect(await screen.findByText(/no verified e-mail/)).toBeOnTheScreen();
+});

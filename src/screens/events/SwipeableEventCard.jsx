@@ -1,0 +1,75 @@
+import {memo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Swipeable} from 'react-native-gesture-handler';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import {createStyles} from '../../theme';
+import EventCard from './EventCard';
+
+/** An event card that a swipe, a long press or a screen reader can delete. */
+function SwipeableEventCard({event, onOpen, onDelete}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const swipeableRef = useRef(null);
+  const isSwiped = useRef(false);
+
+  const handleDelete = () => {
+    swipeableRef.current.close();
+    onDelete(event);
+  };
+
+  const renderDeleteAction = () => (
+    <Touchable
+      aria-hidden
+      tabIndex={-1}
+      onPress={handleDelete}
+      style={styles.action}>
+      <Icon icon={TrashIcon} color="onPrimary" size={24} />
+      <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        {t('delete')}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    // The key keeps a recycled row from inheriting another event's open swipe.
+    <Swipeable
+      key={event.id}
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      childrenContainerStyle={styles.row}>
+      <EventCard
+        event={event}
+        onPress={() => isSwiped.current || onOpen(event)}
+        onLongPress={() => isSwiped.current || handleDelete()}
+        accessibilityActions={[{name: 'delete', label: t('delete')}]}
+        onAccessibilityAction={handleDelete}
+      />
+    </Swipeable>
+  );
+}
+
+export default memo(SwipeableEventCard);
+
+const useStyles = createStyles(({colors, spacing, radii}) => ({
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+    backgroundColor: colors.background,
+  },
+  action: {
+    width: 92,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    marginVertical: 6,
+    marginRight: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.danger,
+  },
+}));

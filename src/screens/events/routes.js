@@ -1,0 +1,3 @@
+import EventDetailScreen from './EventDetailScreen';
+
+export default [{name: 'EventDetail', component: EventDetailScreen}];

@@ -1,0 +1,3 @@
+import DeleteAccountScreen from './DeleteAccountScreen';
+
+export default [{name: 'DeleteAccount', component: DeleteAccountScreen}];
