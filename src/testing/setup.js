@@ -1,1 +1,43 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {configure} from '@testing-library/react-native';
+import WebSocket from 'ws';
+import {device} from './device';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-clipboard/clipboard', () => ({
+  __esModule: true,
+  default: require('./device').clipboard,
+}));
+jest.mock('@react-native-community/netinfo', () => ({
+  __esModule: true,
+  default: require('./device').netInfo,
+}));
+jest.mock('react-native-localize', () => require('./device').localize);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./MockModal'));
+
+// React Native's WebSocket does not throw on an unhandled connection error.
+global.WebSocket = class extends WebSocket {
+  onerror = null;
+
+  constructor(url) {
+    super(url);
+    this.on('error', error => this.onerror?.(error));
+  }
+};
+
+configure({asyncUtilTimeout: 20000});
+
+beforeEach(async () => {
+  // A real server's replies arrive outside act(); tests await their effects.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  device.reset();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,13 @@
+import {registerRootComponent} from 'expo';
+import App from '../App';
+import {createPreviewPlatform} from './platform';
+
+const platform = createPreviewPlatform();
+// The end-to-end tests set `podeIrApiUrl` to a server of their own.
+const config = {apiUrl: window.podeIrApiUrl ?? 'http://localhost:8080'};
+
+function Preview() {
+  return <App platform={platform} config={config} />;
+}
+
+registerRootComponent(Preview);
