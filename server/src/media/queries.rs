@@ -227,7 +227,7 @@ pub(super) async fn delete_unused_chunk(
     let result = sqlx::query!(
         "DELETE FROM media WHERE id IN (
             SELECT id FROM (
-                SELECT id, sum(byte_count) OVER (ORDER BY id) - byte_count AS preceding_bytes
+                SELECT id, sum(byte_count) OVER (ROWS UNBOUNDED PRECEDING) - byte_count AS offset_bytes
                 FROM (
                     SELECT id, byte_count FROM media INDEXED BY deleted_media
                     WHERE event_id IS NULL AND uploader_id IS NULL
@@ -236,7 +236,7 @@ pub(super) async fn delete_unused_chunk(
                     LIMIT ?
                 )
             )
-            WHERE preceding_bytes < ?
+            WHERE offset_bytes < ?
         )",
         now,
         max_row_count,

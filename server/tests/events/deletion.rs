@@ -3,7 +3,7 @@ use futures_util::future::join_all;
 use podeir_server::media::erase_expired_media;
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestUser, build_signature_png};
+use crate::support::{TestApp, TestUser, build_invitation_jpeg, build_signature_png};
 use crate::{
     get_media, get_public_event, start_with_open_event, start_with_organizer, upload_invitation,
 };
@@ -137,7 +137,7 @@ async fn erasure_takes_expired_uploads_and_keeps_attached_and_recent_ones() {
 }
 
 #[tokio::test]
-async fn erasure_continues_past_one_chunk() {
+async fn erasure_continues_past_the_row_limit_of_one_chunk() {
     let (app, organizer, event) = start_with_open_event().await;
     join_all((0..250).map(|_| app.prepare_submission(&event, json!({})))).await;
     app.delete_event(&organizer, &event)
@@ -146,4 +146,19 @@ async fn erasure_continues_past_one_chunk() {
     app.clock.advance(TimeDelta::hours(1));
 
     assert_eq!(erase_expired_media(&app.state).await.unwrap(), 250);
+}
+
+#[tokio::test]
+async fn erasure_continues_past_the_byte_limit_of_one_chunk() {
+    let (app, organizer) = start_with_organizer().await;
+    let mut content = build_invitation_jpeg(8, 8);
+    content.resize(2 * 1024 * 1024, 0);
+    for _ in 0..5 {
+        app.post_invitation(&organizer, &content)
+            .await
+            .assert_status(201);
+    }
+    app.clock.advance(TimeDelta::hours(1));
+
+    assert_eq!(erase_expired_media(&app.state).await.unwrap(), 5);
 }

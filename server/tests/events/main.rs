@@ -16,6 +16,7 @@ mod ownership;
 mod paper_answers;
 mod public_lookup;
 mod publishing;
+mod query_plans;
 mod races;
 mod submission;
 mod uploads;

@@ -1,0 +1,50 @@
+use serde_json::Value;
+use sqlx::{AssertSqlSafe, Row};
+
+use crate::support::{TestApp, get_string};
+
+/// Tables that grow with every account's data.
+const LARGE_TABLES: [&str; 5] = [
+    "events",
+    "terms_versions",
+    "responses",
+    "media",
+    "media_contents",
+];
+/// A partial index that holds only the rows awaiting erasure.
+const ERASURE_SCAN: &str = "SCAN media USING INDEX deleted_media";
+
+/// Returns the SQL of every compile-time checked query.
+fn read_checked_queries() -> Vec<String> {
+    let entries = std::fs::read_dir(concat!(env!("CARGO_MANIFEST_DIR"), "/.sqlx")).unwrap();
+    entries
+        .map(|entry| {
+            let text = std::fs::read_to_string(entry.unwrap().path()).unwrap();
+            let description: Value = serde_json::from_str(&text).unwrap();
+            get_string(&description, "query").to_owned()
+        })
+        .collect()
+}
+
+fn is_large_scan(step: &str) -> bool {
+    let table = step
+        .strip_prefix("SCAN ")
+        .and_then(|rest| rest.split(' ').next());
+    table.is_some_and(|table| LARGE_TABLES.contains(&table)) && step != ERASURE_SCAN
+}
+
+#[tokio::test]
+async fn no_query_scans_the_rows_of_other_events() {
+    let app = TestApp::start().await;
+    let mut connection = app.state.database.acquire_reader().await.unwrap();
+    let queries = read_checked_queries();
+    assert!(!queries.is_empty());
+
+    for query in queries {
+        let explain = sqlx::raw_sql(AssertSqlSafe(format!("EXPLAIN QUERY PLAN {query}")));
+        for row in explain.fetch_all(&mut *connection).await.unwrap() {
+            let step: &str = row.get("detail");
+            assert!(!is_large_scan(step), "{step} in {query}");
+        }
+    }
+}
