@@ -116,8 +116,12 @@ impl Database {
 }
 
 fn parse_database_url(database_url: &str) -> anyhow::Result<SqliteConnectOptions> {
+    // Without a path, or with `:memory:`, each connection gets a database that is never saved.
+    let path = database_url
+        .strip_prefix("sqlite:")
+        .and_then(|rest| rest.split('?').next());
     ensure!(
-        database_url.starts_with("sqlite:"),
+        path.is_some_and(|path| !matches!(path.trim_start_matches('/'), "" | ":memory:")),
         "DATABASE_URL must be a sqlite:// path, such as sqlite:///var/lib/podeir/podeir.db",
     );
     let options = SqliteConnectOptions::from_str(database_url).context("invalid DATABASE_URL")?;

@@ -2,18 +2,22 @@
 //! that concurrent writes share one `fsync`.
 
 use std::panic::{AssertUnwindSafe, catch_unwind};
+use std::time::Duration;
 
 use anyhow::anyhow;
 use futures_util::FutureExt;
 use futures_util::future::BoxFuture;
-use sqlx::{Connection, SqliteConnection};
+use sqlx::{AssertSqlSafe, Connection, SqliteConnection};
 use tokio::sync::{mpsc, oneshot};
 
+use super::WAIT_TIMEOUT;
 use crate::error::{ApiError, ApiResult};
 
 pub const WRITE_QUEUE_CAPACITY: usize = 1024;
 /// Bounds how long the first closure of a batch waits for its commit.
 const MAX_BATCH_SIZE: usize = 128;
+/// Writes wait while a checkpoint waits for readers, and a backup reads for a long time.
+const CHECKPOINT_TIMEOUT: Duration = Duration::from_millis(500);
 
 /// An `async move |connection| { … }` closure whose future is `Send`, a bound that
 /// `AsyncFnOnce` cannot state on stable Rust.
@@ -167,11 +171,24 @@ async fn commit_batch(
 }
 
 async fn truncate_wal(connection: &mut SqliteConnection) -> ApiResult<()> {
-    let is_blocked: bool = sqlx::query_scalar("PRAGMA wal_checkpoint(TRUNCATE)")
-        .fetch_one(connection)
-        .await?;
-    if is_blocked {
+    set_busy_timeout(connection, CHECKPOINT_TIMEOUT).await?;
+    let is_blocked = sqlx::query_scalar("PRAGMA wal_checkpoint(TRUNCATE)")
+        .fetch_one(&mut *connection)
+        .await;
+    set_busy_timeout(connection, WAIT_TIMEOUT).await?;
+    if is_blocked? {
         return Err(ApiError::Unavailable);
     }
+    Ok(())
+}
+
+async fn set_busy_timeout(
+    connection: &mut SqliteConnection,
+    timeout: Duration,
+) -> sqlx::Result<()> {
+    let pragma = format!("PRAGMA busy_timeout = {}", timeout.as_millis());
+    sqlx::query(AssertSqlSafe(pragma))
+        .execute(connection)
+        .await?;
     Ok(())
 }

@@ -102,6 +102,14 @@ impl TestApp {
         self.directory.path().join("podeir.db")
     }
 
+    /// Whether the bytes of the database file or of its WAL contain `text`.
+    pub fn is_on_disk(&self, text: &str) -> bool {
+        ["podeir.db", "podeir.db-wal"].into_iter().any(|name| {
+            let content = std::fs::read(self.directory.path().join(name)).unwrap();
+            String::from_utf8_lossy(&content).contains(text)
+        })
+    }
+
     /// Starts a new session for `email`, creating the account when it is new.
     pub async fn sign_in(&self, email: &str) -> TestUser {
         let email = EmailAddress::parse(email).unwrap();
