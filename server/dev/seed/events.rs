@@ -4,6 +4,7 @@ use podeir_server::auth::UserId;
 use podeir_server::clock::Clock;
 use podeir_server::events::{self, EventInput};
 use podeir_server::media::{UploadTarget, store_upload};
+use podeir_server::roster::{self, RosterEntryInput, RosterInput};
 use podeir_server::state::AppState;
 use podeir_server::text::EventCode;
 use serde::Deserialize;
@@ -26,6 +27,8 @@ pub struct SeedEvent {
     is_closed: bool,
     #[serde(default)]
     has_invitation: bool,
+    #[serde(default)]
+    has_roster: bool,
     /// How many of the students authorize, from the top of `students.csv`.
     #[serde(default)]
     respondent_count: usize,
@@ -65,6 +68,17 @@ pub async fn seed_event(
     }
 
     let mut responses = list_students()?;
+    if seed.has_roster {
+        let entries = responses.iter().map(|student| RosterEntryInput {
+            id: None,
+            participant_name: student.participant_name.clone(),
+            class_name: Some(student.class_name.clone()),
+        });
+        let roster = RosterInput {
+            entries: entries.collect(),
+        };
+        roster::replace_roster(state, owner_id, event.id, roster).await?;
+    }
     responses.truncate(seed.respondent_count);
     for response in seed.extra_responses {
         responses.insert(response.position, response);
