@@ -2,22 +2,19 @@
 //! that concurrent writes share one `fsync`.
 
 use std::panic::{AssertUnwindSafe, catch_unwind};
-use std::time::Duration;
 
 use anyhow::anyhow;
 use futures_util::FutureExt;
 use futures_util::future::BoxFuture;
-use sqlx::{AssertSqlSafe, Connection, SqliteConnection};
+use sqlx::{Connection, SqliteConnection};
 use tokio::sync::{mpsc, oneshot};
 
-use super::WAIT_TIMEOUT;
+use super::maintenance::Maintenance;
 use crate::error::{ApiError, ApiResult};
 
 pub const WRITE_QUEUE_CAPACITY: usize = 1024;
 /// Bounds how long the first closure of a batch waits for its commit.
 const MAX_BATCH_SIZE: usize = 128;
-/// Writes wait while a checkpoint waits for readers, and a backup reads for a long time.
-const CHECKPOINT_TIMEOUT: Duration = Duration::from_millis(500);
 
 /// An `async move |connection| { … }` closure whose future is `Send`, a bound that
 /// `AsyncFnOnce` cannot state on stable Rust.
@@ -47,7 +44,7 @@ struct Outcome {
 
 enum Command {
     Write(Job),
-    Checkpoint(oneshot::Sender<ApiResult<()>>),
+    Maintain(Maintenance, oneshot::Sender<ApiResult<()>>),
     Close(oneshot::Sender<()>),
 }
 
@@ -91,9 +88,9 @@ impl Writer {
         reply.await.map_err(|_| ApiError::Unavailable)?
     }
 
-    pub async fn checkpoint(&self) -> ApiResult<()> {
+    pub async fn maintain(&self, task: Maintenance) -> ApiResult<()> {
         let (reply_sender, reply) = oneshot::channel();
-        self.enqueue(Command::Checkpoint(reply_sender))?;
+        self.enqueue(Command::Maintain(task, reply_sender))?;
         reply.await.map_err(|_| ApiError::Unavailable)?
     }
 
@@ -115,12 +112,12 @@ async fn run_commands(mut connection: SqliteConnection, mut queue: mpsc::Receive
     let mut commands = Vec::with_capacity(MAX_BATCH_SIZE);
     while queue.recv_many(&mut commands, MAX_BATCH_SIZE).await > 0 {
         let mut jobs = Vec::with_capacity(commands.len());
-        let mut checkpoint_replies = Vec::new();
+        let mut maintenance_tasks = Vec::new();
         let mut close_reply = None;
         for command in commands.drain(..) {
             match command {
                 Command::Write(job) => jobs.push(job),
-                Command::Checkpoint(reply) => checkpoint_replies.push(reply),
+                Command::Maintain(task, reply) => maintenance_tasks.push((task, reply)),
                 Command::Close(reply) => close_reply = Some(reply),
             }
         }
@@ -131,8 +128,8 @@ async fn run_commands(mut connection: SqliteConnection, mut queue: mpsc::Receive
                 .for_each(|outcome| (outcome.send_reply)()),
             Err(error) => tracing::error!("a write batch was rolled back: {error}"),
         }
-        for reply in checkpoint_replies {
-            reply.send(truncate_wal(&mut connection).await).ok();
+        for (task, reply) in maintenance_tasks {
+            reply.send(task.run(&mut connection).await).ok();
         }
         if let Some(reply) = close_reply {
             if let Err(error) = connection.close().await {
@@ -168,27 +165,4 @@ async fn commit_batch(
     }
     transaction.commit().await?;
     Ok(outcomes)
-}
-
-async fn truncate_wal(connection: &mut SqliteConnection) -> ApiResult<()> {
-    set_busy_timeout(connection, CHECKPOINT_TIMEOUT).await?;
-    let is_blocked = sqlx::query_scalar("PRAGMA wal_checkpoint(TRUNCATE)")
-        .fetch_one(&mut *connection)
-        .await;
-    set_busy_timeout(connection, WAIT_TIMEOUT).await?;
-    if is_blocked? {
-        return Err(ApiError::Unavailable);
-    }
-    Ok(())
-}
-
-async fn set_busy_timeout(
-    connection: &mut SqliteConnection,
-    timeout: Duration,
-) -> sqlx::Result<()> {
-    let pragma = format!("PRAGMA busy_timeout = {}", timeout.as_millis());
-    sqlx::query(AssertSqlSafe(pragma))
-        .execute(connection)
-        .await?;
-    Ok(())
 }

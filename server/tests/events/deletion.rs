@@ -1,6 +1,9 @@
 use chrono::TimeDelta;
 use futures_util::future::join_all;
+use podeir_server::jobs::run_vacuum;
 use podeir_server::media::erase_expired_media;
+use rand::rngs::StdRng;
+use rand::{RngExt, SeedableRng};
 use serde_json::{Value, json};
 
 use crate::support::{TestApp, TestUser, build_invitation_jpeg, build_signature_png};
@@ -161,4 +164,60 @@ async fn erasure_continues_past_the_byte_limit_of_one_chunk() {
     app.clock.advance(TimeDelta::hours(1));
 
     assert_eq!(erase_expired_media(&app.state).await.unwrap(), 5);
+}
+
+/// Interleaves responses of varying size, so that the events share pages.
+async fn insert_interleaved_responses(app: &TestApp, events: &[Value], kept_event: &Value) {
+    let mut random = StdRng::seed_from_u64(7);
+    let rows: Vec<Value> = (0..6000)
+        .map(|_| {
+            let (event, name) = match events.get(random.random_range(0..=events.len())) {
+                Some(event) => (event, PARTICIPANT_NAME),
+                None => (kept_event, "Ana Souza"),
+            };
+            let prefix = random.random::<u128>() >> random.random_range(0..100);
+            json!([event["code"], format!("{prefix} {name}")])
+        })
+        .collect();
+    let statement = "
+        INSERT INTO responses (id, event_id, terms_version, participant_id, participant_key, source,
+            guardian_name, participant_name, authorized, adult_confirmed, signed_at, search_text,
+            receipt_no, request_hash, content_hash, client_address, answers)
+        SELECT randomblob(16), (SELECT id FROM events WHERE code = value ->> 0), 1, randomblob(16),
+            value ->> 1, 'paper', '', value ->> 1, 1, 0, '', '', '', hex(zeroblob(100)), '', '', '{}'
+        FROM json_each(?)";
+    let write = app.state.database.write(async move |connection| {
+        sqlx::query(statement)
+            .bind(json!(rows))
+            .execute(connection)
+            .await?;
+        Ok(())
+    });
+    write.await.unwrap();
+}
+
+#[tokio::test]
+async fn the_vacuum_job_removes_traces_from_pages_shared_with_other_events() {
+    let (app, organizer, kept_event) = start_with_open_event().await;
+    let events = join_all((0..5).map(|_| app.publish_event(&organizer, json!({})))).await;
+    insert_interleaved_responses(&app, &events, &kept_event).await;
+    for event in &events {
+        app.delete_event(&organizer, event).await.assert_status(204);
+    }
+
+    run_vacuum(app.state.clone()).await.unwrap();
+
+    assert!(!has_traces_after_erasure(&app).await);
+}
+
+#[tokio::test]
+async fn the_vacuum_job_keeps_responses_and_their_media() {
+    let (app, organizer, event) = start_with_signed_event().await;
+    let responses = app.list_responses(&organizer, &event).await;
+
+    run_vacuum(app.state.clone()).await.unwrap();
+
+    assert_eq!(app.list_responses(&organizer, &event).await, responses);
+    let signature = get_media(&app, &responses[0]["signatureKey"]).bearer(&organizer.token);
+    assert_eq!(signature.send().await.body, build_signature_png());
 }
