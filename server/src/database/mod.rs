@@ -1,7 +1,7 @@
 //! SQLite: a pool for reads, and one group-committing writer for every write.
 
 mod backup;
-mod maintenance;
+mod housekeeping;
 mod writer;
 
 use std::str::FromStr;
@@ -15,7 +15,7 @@ use sqlx::{ConnectOptions, Sqlite, SqliteConnection, SqlitePool, Transaction};
 
 use crate::error::ApiResult;
 pub use backup::create_backup;
-use maintenance::Maintenance;
+pub use housekeeping::Housekeeping;
 use writer::Writer;
 pub use writer::{WRITE_QUEUE_CAPACITY, WriteClosure};
 
@@ -104,19 +104,9 @@ impl Database {
         self.writer.write(closure, after_commit).await
     }
 
-    /// Moves the WAL into the database file and truncates it, which removes its copies of
-    /// deleted rows. Fails with `Unavailable` when a reader keeps the WAL in use.
-    pub async fn checkpoint(&self) -> ApiResult<()> {
-        self.writer.maintain(Maintenance::Checkpoint).await
-    }
-
-    /// Rebuilds the database from its live rows, blocking writes meanwhile, and checkpoints.
-    ///
-    /// `secure_delete` zeroes a row only where it is now. Rebalancing a page can leave an earlier
-    /// copy in the page's unused space, and only a rebuild removes that.
-    pub async fn vacuum(&self) -> ApiResult<()> {
-        self.writer.maintain(Maintenance::Vacuum).await?;
-        self.checkpoint().await
+    /// Runs `task` between two batches of writes.
+    pub async fn run_housekeeping(&self, task: Housekeeping) -> ApiResult<()> {
+        self.writer.run_housekeeping(task).await
     }
 
     /// Finishes the queued writes and closes every connection.

@@ -9,7 +9,7 @@ use futures_util::future::BoxFuture;
 use sqlx::{Connection, SqliteConnection};
 use tokio::sync::{mpsc, oneshot};
 
-use super::maintenance::Maintenance;
+use super::Housekeeping;
 use crate::error::{ApiError, ApiResult};
 
 pub const WRITE_QUEUE_CAPACITY: usize = 1024;
@@ -44,7 +44,7 @@ struct Outcome {
 
 enum Command {
     Write(Job),
-    Maintain(Maintenance, oneshot::Sender<ApiResult<()>>),
+    Housekeeping(Housekeeping, oneshot::Sender<ApiResult<()>>),
     Close(oneshot::Sender<()>),
 }
 
@@ -88,9 +88,9 @@ impl Writer {
         reply.await.map_err(|_| ApiError::Unavailable)?
     }
 
-    pub async fn maintain(&self, task: Maintenance) -> ApiResult<()> {
+    pub async fn run_housekeeping(&self, task: Housekeeping) -> ApiResult<()> {
         let (reply_sender, reply) = oneshot::channel();
-        self.enqueue(Command::Maintain(task, reply_sender))?;
+        self.enqueue(Command::Housekeeping(task, reply_sender))?;
         reply.await.map_err(|_| ApiError::Unavailable)?
     }
 
@@ -112,12 +112,12 @@ async fn run_commands(mut connection: SqliteConnection, mut queue: mpsc::Receive
     let mut commands = Vec::with_capacity(MAX_BATCH_SIZE);
     while queue.recv_many(&mut commands, MAX_BATCH_SIZE).await > 0 {
         let mut jobs = Vec::with_capacity(commands.len());
-        let mut maintenance_tasks = Vec::new();
+        let mut tasks = Vec::new();
         let mut close_reply = None;
         for command in commands.drain(..) {
             match command {
                 Command::Write(job) => jobs.push(job),
-                Command::Maintain(task, reply) => maintenance_tasks.push((task, reply)),
+                Command::Housekeeping(task, reply) => tasks.push((task, reply)),
                 Command::Close(reply) => close_reply = Some(reply),
             }
         }
@@ -128,7 +128,7 @@ async fn run_commands(mut connection: SqliteConnection, mut queue: mpsc::Receive
                 .for_each(|outcome| (outcome.send_reply)()),
             Err(error) => tracing::error!("a write batch was rolled back: {error}"),
         }
-        for (task, reply) in maintenance_tasks {
+        for (task, reply) in tasks {
             reply.send(task.run(&mut connection).await).ok();
         }
         if let Some(reply) = close_reply {

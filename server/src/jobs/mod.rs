@@ -1,6 +1,7 @@
 //! Timed work inside the server's process.
 
 mod backups;
+mod maintenance;
 
 use std::sync::Arc;
 
@@ -9,15 +10,13 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 pub use backups::run_daily_backup;
+pub use maintenance::run_maintenance;
 
 use crate::state::AppState;
-use crate::{auth, media};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 /// The job does nothing once the day has its backup, so a failure or downtime delays it an hour.
 const EVERY_HOUR: &str = "30 0 * * * *";
-/// 03:30 in Brasília. Schedules are in UTC.
-const EVERY_NIGHT: &str = "0 30 6 * * *";
 
 pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
     if let Some(directory) = &state.config.backup_directory {
@@ -36,33 +35,8 @@ pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
     scheduler
         .add(create_job("backup", EVERY_HOUR, state, run_daily_backup)?)
         .await?;
-    scheduler
-        .add(create_job("vacuum", EVERY_NIGHT, state, run_vacuum)?)
-        .await?;
     scheduler.start().await?;
     Ok(scheduler)
-}
-
-/// Removes what has expired or been deleted, down to its last copy in the WAL.
-pub async fn run_maintenance(state: AppState) -> anyhow::Result<()> {
-    state.rate_limiters.remove_idle_entries();
-    state.hub.remove_closed_sockets();
-    auth::delete_expired_credentials(&state).await?;
-    media::erase_expired_media(&state).await?;
-    state
-        .database
-        .checkpoint()
-        .await
-        .context("cannot truncate the WAL")
-}
-
-/// Removes the fragments of deleted rows that `run_maintenance` can leave in the database file.
-pub async fn run_vacuum(state: AppState) -> anyhow::Result<()> {
-    state
-        .database
-        .vacuum()
-        .await
-        .context("cannot vacuum the database")
 }
 
 /// Creates a job that logs its failure, and skips a run while the previous one continues.

@@ -1,6 +1,7 @@
 use chrono::TimeDelta;
 use futures_util::future::join_all;
-use podeir_server::jobs::run_vacuum;
+use podeir_server::database::Housekeeping;
+use podeir_server::jobs::run_maintenance;
 use podeir_server::media::erase_expired_media;
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
@@ -28,7 +29,11 @@ async fn start_with_signed_event() -> (TestApp, TestUser, Value) {
 /// participant's name, in any case, and for the signature.
 async fn has_traces_after_erasure(app: &TestApp) -> bool {
     erase_expired_media(&app.state).await.unwrap();
-    app.state.database.checkpoint().await.unwrap();
+    app.state
+        .database
+        .run_housekeeping(Housekeeping::Checkpoint)
+        .await
+        .unwrap();
     let traces = [PARTICIPANT_NAME.into(), build_signature_png()];
     std::fs::read_dir(app.directory.path())
         .unwrap()
@@ -197,7 +202,7 @@ async fn insert_interleaved_responses(app: &TestApp, events: &[Value], kept_even
 }
 
 #[tokio::test]
-async fn the_vacuum_job_removes_traces_from_pages_shared_with_other_events() {
+async fn compaction_removes_traces_from_pages_shared_with_other_events() {
     let (app, organizer, kept_event) = start_with_open_event().await;
     let events = join_all((0..5).map(|_| app.publish_event(&organizer, json!({})))).await;
     insert_interleaved_responses(&app, &events, &kept_event).await;
@@ -205,17 +210,21 @@ async fn the_vacuum_job_removes_traces_from_pages_shared_with_other_events() {
         app.delete_event(&organizer, event).await.assert_status(204);
     }
 
-    run_vacuum(app.state.clone()).await.unwrap();
+    run_maintenance(app.state.clone()).await.unwrap();
 
     assert!(!has_traces_after_erasure(&app).await);
 }
 
 #[tokio::test]
-async fn the_vacuum_job_keeps_responses_and_their_media() {
+async fn compaction_keeps_responses_and_their_media() {
     let (app, organizer, event) = start_with_signed_event().await;
     let responses = app.list_responses(&organizer, &event).await;
+    let draft = app.create_draft(&organizer, json!({})).await;
+    app.delete_event(&organizer, &draft)
+        .await
+        .assert_status(204);
 
-    run_vacuum(app.state.clone()).await.unwrap();
+    run_maintenance(app.state.clone()).await.unwrap();
 
     assert_eq!(app.list_responses(&organizer, &event).await, responses);
     let signature = get_media(&app, &responses[0]["signatureKey"]).bearer(&organizer.token);

@@ -7,6 +7,7 @@ mod access;
 mod account;
 mod backups;
 mod erasure;
+mod migrations;
 mod openapi;
 mod races;
 mod rate_limits;
