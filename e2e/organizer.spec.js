@@ -14,7 +14,8 @@ test('a swipe reveals Delete, which asks before deleting', async ({
     y: 60,
   }));
   await drawStroke(card, swipe);
-  await page.getByText('Delete', {exact: true}).tap();
+  // Chromium treats a tap right after a swipe as the end of its fling.
+  await page.getByText('Delete', {exact: true}).click();
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).tap();
   await expect(page.getByText('No events yet')).toBeVisible();
 });
