@@ -28,7 +28,8 @@ module.exports = defineConfig({
     launchOptions: {executablePath, args: ['--disable-quic']},
   },
   projects: [
-    {name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**'},
+    {name: 'e2e', testDir: 'e2e', testIgnore: /\/e2e\/(screenshots|release)\//},
+    {name: 'release', testDir: 'e2e/release'},
     defineScreenshotProject('light', {colorScheme: 'light'}),
     defineScreenshotProject('dark', {colorScheme: 'dark'}),
     defineScreenshotProject('small-pt', {

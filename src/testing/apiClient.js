@@ -25,8 +25,11 @@ export function buildEventInput(overrides) {
   };
 }
 
-/** Arranges test data through the server's HTTP API at `baseUrl`. */
-export function createApiClient(baseUrl) {
+/**
+ * Arranges test data through the server's HTTP API at `baseUrl`. `listMail`
+ * replaces the dev entry's mailbox.
+ */
+export function createApiClient(baseUrl, {listMail} = {}) {
   async function send(method, path, {token, body} = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(baseUrl + path, {
@@ -56,7 +59,9 @@ export function createApiClient(baseUrl) {
   }
 
   async function readSignInCode(email) {
-    const {messages} = await send('GET', '/dev/mail');
+    const messages = listMail
+      ? await listMail()
+      : (await send('GET', '/dev/mail')).messages;
     const message = messages.find(({to}) => to === email);
     if (message) {
       return message.code;

@@ -11,7 +11,7 @@ const EXECUTABLE =
 
 /**
  * Starts a server process and resolves once it prints its address.
- * @returns {Promise<{url: string, stop: () => Promise<void>}>}
+ * @returns {Promise<{url: string, pid: number, stop: () => Promise<void>}>}
  */
 export function startServerProcess(executable, args, options) {
   const child = spawn(executable, args, {
@@ -31,7 +31,7 @@ export function startServerProcess(executable, args, options) {
         outputLines.push(line);
         const url = /Listening on (http:\/\/[\d.:]+)/i.exec(line)?.[1];
         if (url) {
-          resolve({url, stop});
+          resolve({url, pid: child.pid, stop});
         }
       });
     }
