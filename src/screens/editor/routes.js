@@ -1,1 +1,3 @@
-export default [];
+import EventEditorScreen from './EventEditorScreen';
+
+export default [{name: 'EventEditor', component: EventEditorScreen}];

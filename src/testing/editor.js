@@ -1,0 +1,69 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {parseLocalDate} from '../utils/dates';
+import {getFutureDate} from './apiClient';
+import {fill, press, pressInModal, renderApp, server} from './renderApp';
+
+/** Signs in a new organizer and opens the editor of a new event. */
+export async function openNewEvent({platform, ...organizerOptions} = {}) {
+  const organizer = await server.createOrganizer(organizerOptions);
+  const app = await renderApp({organizer, platform});
+  await press('New event');
+  await screen.findByLabelText('Title');
+  return {organizer, ...app};
+}
+
+/** Goes from Events to the detail of `event`. */
+export async function openDetail(event) {
+  await press(event.status === 'draft' ? 'Drafts' : 'Upcoming', 'radio');
+  fireEvent.press(await screen.findByText(event.title));
+}
+
+/** Chooses `label` in the menu of Event detail. */
+export async function chooseMenuItem(label) {
+  await press('More actions');
+  await pressInModal(label);
+}
+
+/** Renders the app and opens the editor of `event`. */
+export async function openEditor(organizer, event) {
+  const app = await renderApp({organizer});
+  await openDetail(event);
+  await chooseMenuItem('Edit');
+  await screen.findByLabelText('Title');
+  return app;
+}
+
+/** Opens the picker of the field `label` and confirms each of `dates` in turn. */
+export async function pickDates(label, ...dates) {
+  await press(new RegExp(`^${label}(:|$)`));
+  for (const date of dates) {
+    fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', date);
+  }
+}
+
+export function pickTime(label, time) {
+  return pickDates(label, parseLocalDate(getFutureDate(0), time));
+}
+
+export async function fillRequiredFields() {
+  await fill('Title', 'Trip to the zoo');
+  await fill('Terms', 'I authorize the visit.');
+  await pickDates('Date', parseLocalDate(getFutureDate(30)));
+  await pickTime('Starts', '09:00');
+  await fill('Location', 'São Paulo Zoo');
+}
+
+export function waitForDetail() {
+  return screen.findByRole('heading', {name: 'Event'});
+}
+
+export async function listEvents(organizer) {
+  return (await organizer.request('GET', '/events')).events;
+}
+
+/** Presses Save and returns the organizer's first event once it is stored. */
+export async function saveEvent(organizer) {
+  await press('Save');
+  await waitForDetail();
+  return (await listEvents(organizer))[0];
+}
