@@ -36,7 +36,7 @@ impl PageContext {
     }
 
     /// Returns one word of the space-separated list of `key`.
-    fn get_list_item(&self, key: &str, index: u32) -> String {
+    pub(super) fn get_list_item(&self, key: &str, index: u32) -> String {
         let list = self.translate(key);
         list.split(' ')
             .nth(index as usize)

@@ -1,6 +1,7 @@
 //! The HTML pages. A handler takes a [`PageContext`], returns [`render_page`] of a template that
 //! extends `layout.html`, and fails with an `ApiError`, which becomes an error page.
 
+mod account;
 mod app_links;
 mod assets;
 mod context;
@@ -33,6 +34,7 @@ const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; script-src 'self'; st
 
 pub fn routes(state: &AppState) -> Router<AppState> {
     let pages = Router::new()
+        .merge(account::routes(state))
         .merge(event_page::routes())
         .merge(privacy::routes())
         .merge(signed_copy::routes());

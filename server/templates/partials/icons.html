@@ -21,4 +21,9 @@
   <symbol id="icon-user-plus" viewBox="0 0 24 24"><path d="M6 7.5a4 4 0 1 0 8 0 4 4 0 0 0-8 0M3 20.5c0-4 3-6 7-6s7 2 7 6ZM19.5 8v6m-3-3h6"/></symbol>
   <symbol id="icon-warning" viewBox="0 0 24 24"><path d="M10.3 4.5a2 2 0 0 1 3.4 0l7.5 13a2 2 0 0 1-1.7 3h-15a2 2 0 0 1-1.7-3ZM12 9.5V14m0 3h.01"/></symbol>
   <symbol id="icon-zoom" viewBox="0 0 24 24"><path d="M3.5 10.5a7 7 0 1 0 14 0 7 7 0 0 0-14 0m12 5 5 5m-13-10h6m-3-3v6"/></symbol>
+  <symbol id="icon-copy" viewBox="0 0 24 24"><path d="M10.5 8.5h8a2 2 0 0 1 2 2v8a2 2 0 0 1-2 2h-8a2 2 0 0 1-2-2v-8a2 2 0 0 1 2-2Zm5 0v-3a2 2 0 0 0-2-2h-8a2 2 0 0 0-2 2v8a2 2 0 0 0 2 2h3"/></symbol>
+  <symbol id="icon-refresh" viewBox="0 0 24 24"><path d="M20 12a8 8 0 1 1-2.3-5.7L20 8.5M20 4v4.5h-4.5"/></symbol>
+  <symbol id="icon-sign-out" viewBox="0 0 24 24"><path d="M14 8V5.5a2 2 0 0 0-2-2H6a2 2 0 0 0-2 2v13a2 2 0 0 0 2 2h6a2 2 0 0 0 2-2V16m-4-4h11m-3-3 3 3-3 3"/></symbol>
+  <symbol id="icon-trash" viewBox="0 0 24 24"><path d="M4 6.5h16m-11 0v-3h6v3m-9 0 1 14h10l1-14m-8 4v6m4-6v6"/></symbol>
+  <symbol id="icon-user" viewBox="0 0 24 24"><path d="M8 7.5a4 4 0 1 0 8 0 4 4 0 0 0-8 0M5 20.5c0-4 3-6 7-6s7 2 7 6Z"/></symbol>
 </svg>

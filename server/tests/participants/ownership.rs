@@ -1,7 +1,8 @@
 use axum::http::Method;
 use serde_json::json;
 
-use crate::support::trip::{Trip, get_string};
+use crate::support::get_string;
+use crate::support::trip::Trip;
 
 #[tokio::test]
 async fn another_organizer_gets_404_from_every_route() {
@@ -67,7 +68,7 @@ async fn a_participant_is_not_reachable_through_another_event() {
     let mut trip = Trip::publish().await;
     let response_id = trip.authorize("Ana Souza").await;
     let path = trip.build_participant_path(&response_id, "selection").await;
-    trip.id = get_string(&trip.post("/duplicate", json!({})).await.json(), "id");
+    trip.switch_to_duplicate().await;
     trip.put(&path, json!({"responseId": null}))
         .await
         .assert_error(404, "not_found");
@@ -77,7 +78,7 @@ async fn a_participant_is_not_reachable_through_another_event() {
 async fn response_ids_of_another_event_return_no_signed_form() {
     let mut trip = Trip::publish().await;
     let response_id = trip.authorize("Ana Souza").await;
-    trip.id = get_string(&trip.post("/duplicate", json!({})).await.json(), "id");
+    trip.switch_to_duplicate().await;
     let page = trip
         .get_json(&format!("/signed-forms?responseIds={response_id}"))
         .await;

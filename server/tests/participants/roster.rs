@@ -1,6 +1,7 @@
 use serde_json::{Value, json};
 
-use crate::support::trip::{Trip, get_string, pluck};
+use crate::support::get_string;
+use crate::support::trip::{Trip, pluck};
 
 fn build_numbered_names(count: usize) -> Vec<String> {
     (0..count)
@@ -115,7 +116,7 @@ async fn a_duplicate_has_its_own_copy_of_the_roster() {
     trip.paste_roster("").await;
 
     assert_eq!(copy["rosterCount"], 1);
-    trip.id = get_string(&copy, "id");
+    trip.id = get_string(&copy, "id").to_owned();
     assert_eq!(trip.list_waiting_names().await, ["João Lima"]);
 }
 
@@ -125,7 +126,7 @@ async fn entries_taken_from_another_event_stay_on_that_event_too() {
     let copy = trip.post("/duplicate", json!({})).await.json();
     let entries = trip.paste_roster("João Lima").await;
 
-    trip.id = get_string(&copy, "id");
+    trip.id = get_string(&copy, "id").to_owned();
     trip.put("/roster", json!({"entries": entries}))
         .await
         .assert_status(200);

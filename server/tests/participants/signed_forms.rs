@@ -2,7 +2,8 @@ use base64::Engine;
 use base64::prelude::BASE64_STANDARD;
 use serde_json::{Value, json};
 
-use crate::support::trip::{Trip, create_signature_png, pluck};
+use crate::support::build_signature_png;
+use crate::support::trip::{Trip, pluck};
 
 #[tokio::test]
 async fn a_form_carries_its_signature_and_local_time() {
@@ -11,7 +12,7 @@ async fn a_form_carries_its_signature_and_local_time() {
     let form = &trip.get_json("/signed-forms").await["responses"][0];
     assert_eq!(
         form["signaturePng"],
-        BASE64_STANDARD.encode(create_signature_png())
+        BASE64_STANDARD.encode(build_signature_png())
     );
     assert_eq!(form["signedAtLocal"], "2027-05-03T09:00:00-03:00");
 }

@@ -1,12 +1,8 @@
 //! A published event with its organizer, driven through the JSON routes.
 
-use std::io::Cursor;
-
-use image::{GrayImage, ImageFormat, Luma};
 use serde_json::{Value, json};
-use uuid::Uuid;
 
-use super::{TestApp, TestRequest, TestResponse, TestUser};
+use super::{TestApp, TestRequest, TestResponse, TestUser, build_form, get_string, merge_json};
 
 pub const BUS: &str = "School bus";
 pub const CAR: &str = "Own transport";
@@ -20,18 +16,6 @@ pub struct Trip {
     pub code: String,
 }
 
-/// Returns `base` with the fields of `overrides` in place of its own.
-fn override_fields(mut base: Value, overrides: Value) -> Value {
-    for (name, value) in overrides.as_object().unwrap() {
-        base[name] = value.clone();
-    }
-    base
-}
-
-pub fn get_string(value: &Value, field: &str) -> String {
-    value[field].as_str().unwrap().to_owned()
-}
-
 /// Returns `field` of each item of `list`.
 pub fn pluck(list: &Value, field: &str) -> Vec<Value> {
     list.as_array()
@@ -41,45 +25,37 @@ pub fn pluck(list: &Value, field: &str) -> Vec<Value> {
         .collect()
 }
 
-pub fn create_signature_png() -> Vec<u8> {
-    let image = GrayImage::from_fn(60, 30, |x, y| Luma([if x / 2 == y { 0 } else { 255 }]));
-    let mut png = Cursor::new(Vec::new());
-    image.write_to(&mut png, ImageFormat::Png).unwrap();
-    png.into_inner()
-}
-
 impl Trip {
     pub async fn publish() -> Self {
         let app = TestApp::start().await;
         let organizer = app.sign_in("helena@example.com").await;
-        let input = json!({
-            "kind": "permission", "title": "Zoo trip", "description": "I authorize the visit.",
-            "date": "2027-05-14", "startTime": "09:00", "endTime": "15:00", "location": "Zoológico",
-            "transportOptions": [BUS, CAR], "classes": ["4A", "5º B"],
+        let overrides = json!({
+            "title": "Zoo trip",
+            "description": "I authorize the visit.",
+            "transportOptions": [BUS, CAR],
+            "classes": ["4A", "5º B"],
             "questions": [
                 {"id": ALLERGY_QUESTION_ID, "label": "Allergies", "type": "text"},
                 {"id": PHOTO_QUESTION_ID, "label": "Photos allowed?", "type": "yesno"},
             ],
         });
-        let draft = app
-            .post("/events")
-            .bearer(&organizer.token)
-            .json(&input)
-            .send()
-            .await;
-        let id = get_string(&draft.assert_status(201).json(), "id");
-        let event = app
-            .post(&format!("/events/{id}/publish"))
-            .bearer(&organizer.token)
-            .send()
-            .await;
-        let code = get_string(&event.assert_status(200).json(), "code");
+        let event = app.publish_event(&organizer, overrides).await;
         Self {
             app,
             organizer,
-            id,
-            code,
+            id: get_string(&event, "id").to_owned(),
+            code: get_string(&event, "code").to_owned(),
         }
+    }
+
+    /// Duplicates the event and makes the copy the one that later calls act on.
+    pub async fn switch_to_duplicate(&mut self) {
+        let copy = self
+            .post("/duplicate", json!({}))
+            .await
+            .assert_status(201)
+            .json();
+        self.id = get_string(&copy, "id").to_owned();
     }
 
     /// `path` is relative to the event, here and in `put` and `post`.
@@ -112,7 +88,7 @@ impl Trip {
     }
 
     pub async fn edit(&self, changes: Value) {
-        let input = override_fields(self.get_json("").await, changes);
+        let input = merge_json(&self.get_json("").await, changes);
         self.put("", input).await.assert_status(200);
     }
 
@@ -131,28 +107,12 @@ impl Trip {
 
     /// Like `authorize`, with `overrides` in place of the submission's defaults.
     pub async fn sign(&self, participant_name: &str, overrides: Value) -> String {
-        let parts = [
-            ("eventCode", self.code.as_bytes()),
-            ("file", &create_signature_png()),
-        ];
-        let upload = self.app.post("/media").multipart(&parts).send().await;
-        let id = Uuid::new_v4().to_string();
-        let submission = json!({
-            "id": id, "termsVersion": self.get_json("").await["termsVersion"],
-            "guardianName": "Marta Lima", "guardianPhone": "11987654321",
-            "participantName": participant_name, "className": "5º B", "transport": BUS,
-            "authorized": true, "signatureKey": upload.assert_status(201).json()["key"],
-            "signaturePointCount": 40, "adultConfirmed": true, "source": "web",
-        });
-        let request = self
+        let child = json!({"participantName": participant_name, "className": "5º B"});
+        let receipt = self
             .app
-            .post(&format!("/public/events/{}/responses", self.code));
-        request
-            .json(&override_fields(submission, overrides))
-            .send()
-            .await
-            .assert_status(201);
-        id
+            .sign(&self.get_json("").await, merge_json(&child, overrides))
+            .await;
+        get_string(&receipt, "id").to_owned()
     }
 
     pub async fn record_paper_answer(
@@ -160,11 +120,8 @@ impl Trip {
         participant_name: &str,
         overrides: Value,
     ) -> TestResponse {
-        let answer = json!({
-            "id": Uuid::new_v4(), "guardianName": "Rui Dias", "participantName": participant_name,
-            "className": "5º B", "transport": BUS, "authorized": true,
-        });
-        self.post("/responses", override_fields(answer, overrides))
+        let child = json!({"participantName": participant_name, "className": "5º B"});
+        self.post("/responses", build_form(merge_json(&child, overrides)))
             .await
     }
 

@@ -1,0 +1,17 @@
+const CONFIRMATION_MS = 2000;
+
+/** Makes each `[data-copy]` button copy its text and confirm in its label. */
+export function enableCopyButtons() {
+  document.addEventListener('click', async event => {
+    const button = event.target.closest('[data-copy]');
+    if (!button) {
+      return;
+    }
+    await navigator.clipboard.writeText(button.dataset.copy);
+    const label = button.querySelector('span');
+    label.textContent = button.dataset.copiedLabel;
+    setTimeout(() => {
+      label.textContent = button.dataset.label;
+    }, CONFIRMATION_MS);
+  });
+}
