@@ -64,4 +64,4 @@ copy.open_event:
   pt-BR: Abrir o evento
 copy.print:
   en: Print or save as PDF
-  pt-BR: Imprimir ou salvar em PDF
+  pt-BR: Imprimir ou salvar PDF

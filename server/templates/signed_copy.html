@@ -9,7 +9,7 @@
 {%- endblock %}
 
 {% block body %}
-<div class="screen copy {{ self.select_print_density() }}">
+<div class="screen copy {{ self.select_print_class() }}">
   <header class="header copy-header">
     <div class="container">
       {{ ui::brand() }}

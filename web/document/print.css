@@ -110,9 +110,10 @@
   .copy-text {
     display: block;
     column-gap: 6mm;
+    line-height: 1.3;
 
     & .card + .card {
-      margin-top: 3mm;
+      margin-top: 4mm;
     }
 
     & dt {
@@ -146,30 +147,35 @@
     }
   }
 
-  /* The server chooses the density: PRINT_DENSITIES in pages/signed_copy.rs. */
-  .print-compact .copy-text {
-    columns: 2;
-    font-size: 8pt;
-    line-height: 1.25;
+  /* server/src/pages/print_density.rs chooses among these. */
+  .print-compact {
+    zoom: 0.82;
+
+    & .copy-text {
+      columns: 2;
+    }
   }
 
-  .print-dense .copy-text {
-    columns: 3;
-    column-gap: 4mm;
-    font-size: 6.5pt;
-    line-height: 1.15;
+  .print-dense {
+    zoom: 0.66;
+
+    & .copy-text {
+      columns: 3;
+    }
   }
 
-  .print-minimal .copy-text {
-    columns: 1;
-    font-size: 5.5pt;
+  .print-minimal {
+    zoom: 0.5;
+
+    & .copy-text {
+      line-height: 1.1;
+    }
 
     & .multiline {
       white-space: normal;
     }
 
-    & dt,
-    & dd {
+    & .answers > * {
       display: inline;
       font-weight: 400;
     }

@@ -52,6 +52,10 @@
   }
 }
 
+.copy-signature .secondary-text {
+  margin-bottom: 8px;
+}
+
 .facts > .hash {
   display: block;
 

@@ -4,7 +4,7 @@ import {fetchEventPage} from './api';
 import {focusFirstError} from './fields';
 import {ROOT_VIEW, createHistoryUpdater} from './navigation';
 import {renderState, renderView, replaceEventPage} from './render';
-import {getActiveDraft, saveSession} from './session';
+import {forgetReplacedReceipt, getActiveDraft, saveSession} from './session';
 import {createSignaturePad} from './signaturePad';
 import {createState, readPageData, resolveView} from './state';
 import {submitDraft} from './submit';
@@ -47,7 +47,7 @@ export function showView(requestedView) {
   if (previousView === 'pad' && state.view === 'signature') {
     const sheet = element.querySelector('.signature-sheet');
     sheet.focus({preventScroll: true});
-    sheet.scrollIntoView({block: 'center'});
+    sheet.closest('.card').scrollIntoView();
   } else if (previousView !== state.view) {
     window.scrollTo(0, 0);
     element.querySelector('h1').focus({preventScroll: true});
@@ -96,7 +96,8 @@ function showFailure(failure) {
 function handleValidationError(error) {
   if (error.fieldErrors.replacesReceiptToken) {
     // The organizer erased the response to correct; a retry adds a new one.
-    updateDraft({replacesReceiptUrl: null});
+    forgetReplacedReceipt(state.session);
+    commitState();
     showFailure({code: 'correction_unavailable'});
   } else if (error.fieldErrors.responseCount) {
     showFailure({code: 'limit_reached'});

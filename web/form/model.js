@@ -89,8 +89,13 @@ function describeFailure({code, retryAfterSeconds}, messages) {
   return messages[code] ?? messages.unavailable;
 }
 
+// "Add another child" creates a draft that holds only the guardian.
+function isDraftStarted(draft) {
+  return Boolean(draft?.values.participantName);
+}
+
 function getStartLabel({session, messages}) {
-  if (getActiveDraft(session)) {
+  if (isDraftStarted(getActiveDraft(session))) {
     return messages.resume_form;
   }
   return session.receipts.length > 0 ? messages.add_child : messages.fill_form;
@@ -113,7 +118,7 @@ export function buildModel(state) {
     ...(receipt && buildReceiptModel(receipt, event)),
     hasReceipts: session.receipts.length > 0,
     canForget: !isSessionEmpty(session) && !state.isConfirmingForget,
-    hasUnsentDraft: draft !== null && !draft.pendingSubmission,
+    hasUnsentDraft: isDraftStarted(draft) && !draft.pendingSubmission,
     failureMessage: failure && describeFailure(failure, messages),
     startLabel: getStartLabel(state),
     submitLabel: getSubmitLabel(state),

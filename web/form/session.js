@@ -111,15 +111,23 @@ export function startCorrection(session, event, {receiptUrl, submission}) {
   session.correction ??= createDraft(event, values, receiptUrl);
 }
 
+/** Drops the receipt that the active draft corrects, if there is one. */
+export function forgetReplacedReceipt(session) {
+  const draft = getActiveDraft(session);
+  session.receipts = session.receipts.filter(
+    ({receiptUrl}) => receiptUrl !== draft.replacesReceiptUrl,
+  );
+  draft.replacesReceiptUrl = null;
+}
+
 /**
  * Records the receipt of the active draft's pending submission, in place of the
  * one that it corrects. Sending the draft again would correct this receipt.
  */
 export function recordReceipt(session, receipt) {
   const draft = getActiveDraft(session);
-  session.receipts = session.receipts
-    .filter(({receiptUrl}) => receiptUrl !== draft.replacesReceiptUrl)
-    .concat({...receipt, submission: draft.pendingSubmission});
+  forgetReplacedReceipt(session);
+  session.receipts.push({...receipt, submission: draft.pendingSubmission});
   draft.replacesReceiptUrl = receipt.receiptUrl;
   draft.pendingSubmission = null;
 }

@@ -18,11 +18,7 @@ body {
   background: var(--background);
   color: var(--text);
   font-family:
-    system-ui,
-    -apple-system,
-    Roboto,
-    'Segoe UI',
-    sans-serif;
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, system-ui, sans-serif;
   line-height: 1.4;
   /* Unlike `overflow-wrap: anywhere`, this works before Chrome 80. */
   word-break: break-word;

@@ -119,7 +119,8 @@
   flex-wrap: wrap;
   justify-content: center;
 
-  & > * {
+  & > .link-button {
+    flex-shrink: 1;
     margin: 0 12px;
   }
 }

@@ -8,6 +8,7 @@ mod context;
 mod error_page;
 mod event_page;
 mod format;
+mod print_density;
 mod privacy;
 mod signed_copy;
 mod terms;

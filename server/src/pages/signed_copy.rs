@@ -8,22 +8,12 @@ use axum::routing::get;
 use base64::Engine;
 use base64::engine::general_purpose::STANDARD;
 
-use super::{PageContext, render_page};
+use super::{PageContext, print_density, render_page};
 use crate::error::ApiResult;
 use crate::events::{PublicEvent, Question, QuestionType, Terms};
 use crate::extractors::Path;
 use crate::responses::{Response, ResponseStatus, get_signed_copy};
 use crate::state::AppState;
-
-/// The print styles of `web/document/print.css`, from the largest type down: the class, the
-/// characters in a line, and the lines of terms and answers that fit on one A4 page.
-const PRINT_DENSITIES: [(&str, usize, usize); 3] = [
-    ("print-regular", 95, 26),
-    ("print-compact", 58, 72),
-    ("print-dense", 48, 165),
-];
-/// Fits the longest terms and answers, by printing line breaks as spaces.
-const DENSEST_PRINT_CLASS: &str = "print-dense print-minimal";
 
 pub fn routes() -> Router<AppState> {
     Router::new().route("/r/{token}", get(show_signed_copy))
@@ -75,7 +65,12 @@ impl SignedCopyPage {
 
     fn format_signed_at(&self) -> String {
         let (signed_at, time_zone) = (&self.response.signed_at, &self.terms.time_zone);
-        let offset = signed_at.with_timezone(time_zone).format("%:z");
+        // Unlike a hyphen, a minus sign allows no line break.
+        let offset = signed_at
+            .with_timezone(time_zone)
+            .format("%:z")
+            .to_string()
+            .replace('-', "−");
         format!(
             "{} (UTC{offset})",
             self.page.format_instant(signed_at, time_zone)
@@ -104,21 +99,17 @@ impl SignedCopyPage {
         }
     }
 
-    /// Returns the class with the largest type at which the copy prints on one page.
-    fn select_print_density(&self) -> &'static str {
+    fn select_print_class(&self) -> &'static str {
+        let summary = [
+            self.terms.title.as_str(),
+            &self.terms.location,
+            &self.response.participant_name,
+            &self.response.guardian_name,
+        ];
         let mut text = self.terms.description.clone();
         for (label, answer) in self.list_answers() {
             text.push_str(&format!("\n{label}\n{answer}"));
         }
-        PRINT_DENSITIES
-            .into_iter()
-            .find(|&(_, line_length, line_count)| count_lines(&text, line_length) <= line_count)
-            .map_or(DENSEST_PRINT_CLASS, |(class, ..)| class)
+        print_density::select_class(&summary.concat(), &text)
     }
-}
-
-fn count_lines(text: &str, line_length: usize) -> usize {
-    text.lines()
-        .map(|line| line.chars().count().div_ceil(line_length).max(1))
-        .sum()
 }

@@ -44,10 +44,10 @@
           <button type="button" class="row receipt-row" data-action="openReceipt">
             <span class="row-main">
               <strong class="card-title" data-text="%{receiptParticipant}"></strong>
+              <span class="badge tone-success" data-if="receiptAuthorized">{{ self.translate_for_kind("status_yes") }}</span>
+              <span class="badge tone-danger" data-unless="receiptAuthorized">{{ self.translate_for_kind("status_no") }}</span>
               <span class="secondary-text" data-text="%{receiptSignedAt}"></span>
             </span>
-            <span class="badge tone-success" data-if="receiptAuthorized">{{ self.translate_for_kind("status_yes") }}</span>
-            <span class="badge tone-danger" data-unless="receiptAuthorized">{{ self.translate_for_kind("status_no") }}</span>
             {{ ui::icon("chevron-right") }}
           </button>
         </li>

@@ -4,3 +4,6 @@ mod support;
 mod app_links;
 mod assets;
 mod error_pages;
+mod event_page;
+mod privacy;
+mod signed_copy;

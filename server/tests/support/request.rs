@@ -129,6 +129,14 @@ impl TestResponse {
     }
 
     #[track_caller]
+    pub fn assert_contains(&self, expected_texts: &[&str]) {
+        let text = self.text();
+        for expected in expected_texts {
+            assert!(text.contains(expected), "{expected:?} is not in {text}");
+        }
+    }
+
+    #[track_caller]
     pub fn assert_error(&self, expected_status: u16, expected_code: &str) {
         assert_eq!(
             self.assert_status(expected_status).json()["code"],

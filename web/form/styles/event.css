@@ -98,8 +98,12 @@
   padding: 12px 0;
   text-align: left;
 
-  & .row-main > * {
+  & .card-title {
     display: block;
+  }
+
+  & .badge {
+    margin: 4px 4px 0 0;
   }
 
   &:active {

@@ -5,6 +5,7 @@
 
   & .header-button {
     position: absolute;
+    top: 16px;
   }
 
   & .header-title {

@@ -60,11 +60,11 @@ html {
 
 .decision {
   display: grid;
-  align-content: center;
+  align-content: start;
   justify-items: center;
   gap: 10px;
   min-height: 128px;
-  padding: 16px 8px;
+  padding: 20px 8px 16px;
   border: 2px solid transparent;
   border-radius: var(--radius-card);
   background: var(--surface);
