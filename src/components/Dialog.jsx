@@ -52,7 +52,7 @@ export default function Dialog({
           <ErrorNotice error={error} />
         </ScrollView>
         <View style={styles.buttons}>
-          <Columns>
+          <Columns minColumnWidth={112}>
             <Button
               variant="secondary"
               label={cancelLabel ?? t('cancel')}

@@ -88,7 +88,7 @@ const useStyles = createStyles(({colors, spacing, touchTarget}) => ({
     gap: 6,
     marginVertical: -spacing.sm,
   },
-  url: {flexShrink: 1},
+  url: {flexShrink: 1, minWidth: 0},
   qrCode: {borderRadius: spacing.sm, backgroundColor: colors.paper},
   sheetContent: {
     alignItems: 'center',

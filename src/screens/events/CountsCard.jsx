@@ -55,5 +55,5 @@ export default function CountsCard({event, participantList}) {
 
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-  count: {flexGrow: 1, alignItems: 'center'},
+  count: {flex: 1, minWidth: 80, alignItems: 'center'},
 }));

@@ -20,7 +20,7 @@ import {
   getEffectiveStatus,
 } from '../../utils/eventSummary';
 import AnswerBar from './AnswerBar';
-import StatusBadge from './StatusBadge';
+import EventHeading from './EventHeading';
 
 function formatFootnote(event, t) {
   const status = getEffectiveStatus(event);
@@ -63,17 +63,7 @@ export default function EventCard({event, ...cardProps}) {
     <Card {...cardProps}>
       <View style={styles.topRow}>
         <DateTile date={event.date} />
-        <View style={styles.titleColumn}>
-          <AppText variant="heading" numberOfLines={2}>
-            {event.title || t('untitledEvent')}
-          </AppText>
-          <View style={styles.spreadRow}>
-            <AppText variant="secondary" color="textSecondary">
-              {t(`kinds.${event.kind}`)}
-            </AppText>
-            <StatusBadge event={event} />
-          </View>
-        </View>
+        <EventHeading event={event} numberOfLines={2} style={styles.heading} />
       </View>
       <InfoPills
         numberOfLines={1}
@@ -108,7 +98,7 @@ const useStyles = createStyles(({colors, spacing, radii}) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceMuted,
   },
-  titleColumn: {flex: 1, gap: spacing.xs},
+  heading: {flex: 1},
   progress: {gap: spacing.sm},
   spreadRow: {
     flexDirection: 'row',

@@ -4,14 +4,13 @@ import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import InfoPills from '../../components/InfoPills';
 import InviteImage from '../../components/InviteImage';
 import {useInviteImage} from '../../hooks/useMedia';
 import {createStyles} from '../../theme';
 import {formatDate, formatInstant, formatTimeRange} from '../../utils/dates';
-import StatusBadge from './StatusBadge';
+import EventHeading from './EventHeading';
 
 export default function SummaryCard({event}) {
   const styles = useStyles();
@@ -32,17 +31,7 @@ export default function SummaryCard({event}) {
         />
       )}
       <View style={styles.body}>
-        <View style={styles.titleRow}>
-          <View style={styles.titleColumn}>
-            <AppText role="heading" variant="heading">
-              {event.title || t('untitledEvent')}
-            </AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {t(`kinds.${event.kind}`)}
-            </AppText>
-          </View>
-          <StatusBadge event={event} />
-        </View>
+        <EventHeading event={event} role="heading" />
         <InfoPills
           items={[
             {
@@ -66,6 +55,4 @@ const useStyles = createStyles(({spacing, radii}) => ({
     borderTopRightRadius: radii.card,
   },
   body: {gap: spacing.md, padding: spacing.lg},
-  titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
-  titleColumn: {flex: 1},
 }));
