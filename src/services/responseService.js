@@ -15,3 +15,14 @@ export async function listTermsVersions(eventId, {signal} = {}) {
   const {termsVersions} = await sendRequest({url, signal});
   return termsVersions;
 }
+
+/** @returns {Promise<Schemas['Response']>} */
+export function voidResponse(responseId, reason) {
+  const url = `/responses/${responseId}/void`;
+  return sendRequest({method: 'POST', url, data: {reason}});
+}
+
+/** Erases a void response and its signature. */
+export function eraseResponse(responseId) {
+  return sendRequest({method: 'DELETE', url: `/responses/${responseId}`});
+}

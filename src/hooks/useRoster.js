@@ -1,0 +1,32 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import * as rosterService from '../services/rosterService';
+import {eventKeys} from './queryKeys';
+import useInvalidatingMutation from './useInvalidatingMutation';
+
+export function useRoster(eventId) {
+  return useQuery({
+    queryKey: eventKeys.roster(eventId),
+    queryFn: ({signal}) => rosterService.listRosterEntries(eventId, {signal}),
+  });
+}
+
+/** Takes `{text}` or `{sourceEventId}`. Its `data` is `{entries, skippedLines}`. */
+export function usePreviewRoster(eventId) {
+  return useMutation({
+    mutationFn: async ({text, sourceEventId}) => {
+      if (!sourceEventId) {
+        return rosterService.previewRoster(eventId, text);
+      }
+      const entries = await rosterService.listRosterEntries(sourceEventId);
+      return {entries, skippedLines: []};
+    },
+  });
+}
+
+/** Takes the whole new list of entries. */
+export function useReplaceRoster(eventId, callbacks) {
+  return useInvalidatingMutation(eventId, {
+    mutationFn: entries => rosterService.replaceRoster(eventId, entries),
+    ...callbacks,
+  });
+}

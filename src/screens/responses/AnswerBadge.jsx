@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import Badge from '../../components/Badge';
+
+const TONES = {
+  authorized: 'success',
+  declined: 'danger',
+  conflict: 'warning',
+  void: 'neutral',
+};
+
+/** `answer` is a key of `TONES`; `kind` words it as a permission or a waiver. */
+export default function AnswerBadge({answer, kind}) {
+  const {t} = useTranslation('responses');
+  return (
+    <Badge
+      tone={TONES[answer]}
+      label={t(`answers.${answer}`, {context: kind})}
+    />
+  );
+}

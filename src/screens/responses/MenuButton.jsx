@@ -1,0 +1,27 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
+import IconButton from '../../components/IconButton';
+import MenuSheet from '../../components/MenuSheet';
+
+/** A top bar's button with the MenuSheet that it opens. */
+export default function MenuButton({title, items}) {
+  const {t} = useTranslation('responses');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="header"
+        icon={EllipsisHorizontalIcon}
+        label={t('menu')}
+        onPress={() => setIsOpen(true)}
+      />
+      <MenuSheet
+        isOpen={isOpen}
+        title={title}
+        items={items}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import Badge from '../../components/Badge';
+import Touchable from '../../components/Touchable';
+import {createStyles} from '../../theme';
+import {formatRelativeInstant} from '../../utils/dates';
+import {formatParticipant} from '../../utils/eventSummary';
+import AnswerBadge from './AnswerBadge';
+import BadgeRow from './BadgeRow';
+import {getAnswer} from './filterResponses';
+import {getInitials} from './names';
+import useMinuteTick from './useMinuteTick';
+
+// Below this width, in units of the text size, the answer goes under the name.
+const MIN_TWO_COLUMN_WIDTH = 360;
+
+function SignedTime({signedAt}) {
+  const {t} = useTranslation();
+  useMinuteTick();
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {formatRelativeInstant(signedAt, t)}
+    </AppText>
+  );
+}
+
+function ResponseRow({response, kind, isSelected, isOutdated, onOpen}) {
+  const styles = useStyles();
+  const {t} = useTranslation('responses');
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const answer = getAnswer(response);
+  const status = (
+    <>
+      <AnswerBadge answer={answer} kind={kind} />
+      <SignedTime signedAt={response.signedAt} />
+    </>
+  );
+  return (
+    <Touchable onPress={() => onOpen(response)} style={styles.row}>
+      <Avatar text={getInitials(response.participantName)} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" style={answer === 'void' && styles.void}>
+          {formatParticipant(response)}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {[response.guardianName, response.transport]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+        {isNarrow && <BadgeRow>{status}</BadgeRow>}
+        <BadgeRow>
+          {response.possibleDuplicate && (
+            <Badge tone="warning" label={t('badges.duplicate')} />
+          )}
+          {isSelected && <Badge tone="success" label={t('badges.selected')} />}
+          {isOutdated && <Badge tone="warning" label={t('badges.outdated')} />}
+          {response.source === 'paper' && <Badge label={t('badges.paper')} />}
+        </BadgeRow>
+      </View>
+      {!isNarrow && <View style={styles.status}>{status}</View>}
+    </Touchable>
+  );
+}
+
+export default memo(ResponseRow);
+
+const useStyles = createStyles(({spacing}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 14,
+  },
+  text: {flex: 1},
+  void: {textDecorationLine: 'line-through'},
+  status: {alignItems: 'flex-end', gap: spacing.xs},
+}));

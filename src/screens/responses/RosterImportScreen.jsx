@@ -1,0 +1,75 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Dialog from '../../components/Dialog';
+import {usePreviewRoster, useReplaceRoster} from '../../hooks/useRoster';
+import {showToast} from '../../utils/toast';
+import RosterPasteStep from './RosterPasteStep';
+import RosterPreviewStep from './RosterPreviewStep';
+import useDialog from './useDialog';
+
+export default function RosterImportScreen({navigation, route}) {
+  const {eventId} = route.params;
+  const {t} = useTranslation('responses');
+  const [text, setText] = useState('');
+  const discardDialog = useDialog();
+  const previewRoster = usePreviewRoster(eventId);
+  const replaceRoster = useReplaceRoster(eventId, {
+    onSuccess: () => showToast(t('import.done')),
+  });
+  const hasPreview = previewRoster.data?.entries.length > 0;
+  const isSaved = replaceRoster.isSuccess;
+
+  // Back leads from the preview to the text, and asks before losing the text.
+  usePreventRemove(!isSaved && (hasPreview || text.trim() !== ''), ({data}) => {
+    if (!hasPreview) {
+      discardDialog.open(data.action);
+    } else if (!replaceRoster.isPending) {
+      previewRoster.reset();
+      replaceRoster.reset();
+    }
+  });
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  if (hasPreview) {
+    return (
+      <RosterPreviewStep
+        eventId={eventId}
+        preview={previewRoster.data}
+        replaceRoster={replaceRoster}
+      />
+    );
+  }
+  return (
+    <>
+      <RosterPasteStep
+        eventId={eventId}
+        text={text}
+        previewRoster={previewRoster}
+        onChangeText={newText => {
+          setText(newText);
+          previewRoster.reset();
+        }}
+      />
+      <Dialog
+        isOpen={discardDialog.isOpen}
+        title={t('import.discard.title')}
+        message={t('import.discard.message')}
+        action={{
+          variant: 'danger',
+          label: t('import.discard.confirm'),
+          onPress: () => {
+            discardDialog.close();
+            navigation.dispatch(discardDialog.target);
+          },
+        }}
+        onClose={discardDialog.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ChipGroup from '../../components/ChipGroup';
+import ErrorNotice from '../../components/ErrorNotice';
+import Notice from '../../components/Notice';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import TopBar from '../../components/TopBar';
+import {useEvent} from '../../hooks/useEvents';
+import useIsOnline from '../../hooks/useIsOnline';
+import {useRoster} from '../../hooks/useRoster';
+import {groupByClass} from './names';
+import {listNewEntries, MAX_ROSTER_SIZE, resolveClass} from './rosterChanges';
+import RosterPreviewList from './RosterPreviewList';
+
+const MODES = ['add', 'replace'];
+const NO_ROWS = [];
+
+/**
+ * Shows what was understood of a list and saves it. `replaceRoster` is the
+ * mutation of `useReplaceRoster`.
+ */
+export default function RosterPreviewStep({eventId, preview, replaceRoster}) {
+  const {t} = useTranslation('responses');
+  const isOnline = useIsOnline();
+  const eventQuery = useEvent(eventId);
+  const rosterQuery = useRoster(eventId);
+  const [mode, setMode] = useState('add');
+  const [chosenClasses, setChosenClasses] = useState(() => new Map());
+  const classes = eventQuery.data?.classes ?? NO_ROWS;
+  const storedEntries = rosterQuery.data ?? NO_ROWS;
+  const keptEntries = mode === 'add' ? storedEntries : NO_ROWS;
+
+  const groups = useMemo(
+    () =>
+      groupByClass(preview.entries, classes).map(({className, rows}) => ({
+        pastedClass: className,
+        className: resolveClass(className, chosenClasses, classes),
+        rows,
+      })),
+    [preview, classes, chosenClasses],
+  );
+  const newEntries = useMemo(() => {
+    const entries = groups.flatMap(({className, rows}) =>
+      rows.map(({participantName}) => ({participantName, className})),
+    );
+    return listNewEntries(keptEntries, entries);
+  }, [groups, keptEntries]);
+  const isTooLong = keptEntries.length + newEntries.length > MAX_ROSTER_SIZE;
+  const hasStoredEntries = storedEntries.length > 0;
+  const skippedCount = preview.skippedLines.length;
+
+  const summary = (
+    <Card>
+      <AppText role="heading" variant="heading">
+        {t('import.understood', {count: preview.entries.length})}
+      </AppText>
+      {skippedCount > 0 && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('import.skippedSummary', {count: skippedCount})}
+        </AppText>
+      )}
+      {hasStoredEntries && (
+        <>
+          <ChipGroup
+            label={t('import.mode')}
+            options={MODES.map(value => ({
+              value,
+              label: t(`import.modes.${value}`),
+            }))}
+            value={mode}
+            onChange={setMode}
+          />
+          <AppText variant="secondary" color="textSecondary">
+            {mode === 'add'
+              ? t('import.addEffect', {count: newEntries.length})
+              : t('import.replaceEffect', {count: storedEntries.length})}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+
+  const footer = rosterQuery.data && (
+    <>
+      {isTooLong && <Notice tone="danger" message={t('import.tooMany')} />}
+      <ErrorNotice error={replaceRoster.error} />
+      <Button
+        label={t('import.save')}
+        isBusy={replaceRoster.isPending || rosterQuery.isFetching}
+        disabled={!isOnline || isTooLong}
+        onPress={() => replaceRoster.mutate([...keptEntries, ...newEntries])}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<TopBar title={t('import.previewTitle')} />} footer={footer}>
+      <QueryState queries={[eventQuery, rosterQuery]}>
+        {() => (
+          <RosterPreviewList
+            groups={groups}
+            skippedLines={preview.skippedLines}
+            eventClasses={classes}
+            header={summary}
+            onChooseClass={(pastedClass, className) =>
+              setChosenClasses(
+                new Map(chosenClasses).set(pastedClass, className),
+              )
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {createSearchMatcher, normalizeText} from '../../utils/text';
+import {normalizeClass} from './names';
+
+export const NO_FILTERS = {answer: null, transport: null, className: null};
+
+/** Returns 'authorized', 'declined' or 'void'. */
+export function getAnswer(response) {
+  if (response.status === 'void') {
+    return 'void';
+  }
+  return response.authorized ? 'authorized' : 'declined';
+}
+
+// A filter's value is one of these keys, so `5º B` and `5B` are one class.
+const KEY_GETTERS = {
+  answer: getAnswer,
+  transport: response => normalizeText(response.transport ?? ''),
+  className: response => normalizeClass(response.className),
+};
+
+/** Keeps the responses that match every filter whose value is not null. */
+export function filterResponses(responses, filters) {
+  const activeFilters = Object.entries(filters).filter(
+    ([, value]) => value !== null,
+  );
+  return responses.filter(response =>
+    activeFilters.every(
+      ([field, value]) => KEY_GETTERS[field](response) === value,
+    ),
+  );
+}
+
+/** Runs on each keystroke, so it normalizes only `query`. */
+export function searchResponses(responses, query) {
+  const isMatch = createSearchMatcher(query);
+  return responses.filter(response => isMatch(response.searchText));
+}
+
+/**
+ * Returns the `{value, label}` options of a filter: the event's `labels`, then
+ * those that only earlier responses have.
+ * @param {'transport' | 'className'} field
+ */
+export function listFilterOptions(field, labels, responses) {
+  const responseLabels = responses.map(response => response[field]);
+  const options = new Map();
+  for (const label of new Set([...labels, ...responseLabels])) {
+    const value = KEY_GETTERS[field]({[field]: label});
+    if (label !== null && !options.has(value)) {
+      options.set(value, {value, label});
+    }
+  }
+  return [...options.values()];
+}

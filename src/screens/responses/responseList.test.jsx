@@ -1,0 +1,106 @@
+import {screen} from '@testing-library/react-native';
+import {
+  fill,
+  press,
+  pressInModal,
+  server,
+  setConnected,
+} from '../../testing/renderApp';
+import {
+  arrangeEvent,
+  expectNames,
+  openEvent,
+  openResponses,
+} from '../../testing/responseScenarios';
+
+const SEARCH = 'Participant, guardian or class';
+const JOAO = {participantName: 'João Lima', className: '5B'};
+const ANA = {
+  participantName: 'Ana Souza',
+  guardianName: 'Paulo Souza',
+  className: '4A',
+  transport: 'Own transport',
+};
+const DAVI = {participantName: 'Davi Melo', className: '4A', authorized: false};
+
+test('acceptance check 7: "joao" and "5b" each show only João’s row', async () => {
+  await openResponses(await arrangeEvent({responses: [JOAO, ANA]}));
+  await expectNames(['Ana Souza · 4A', 'João Lima · 5B']);
+  await fill(SEARCH, 'joao');
+  await expectNames(['João Lima · 5B']);
+  await fill(SEARCH, '');
+  await expectNames(['Ana Souza · 4A', 'João Lima · 5B']);
+  await fill(SEARCH, '5b');
+  await expectNames(['João Lima · 5B']);
+});
+
+test('a search without a match offers to show everyone', async () => {
+  await openResponses(await arrangeEvent({responses: [JOAO]}));
+  await fill(SEARCH, 'jo%o');
+  await press('Show everyone');
+  await expectNames(['João Lima · 5B']);
+});
+
+test.each([
+  ['Answer', 'Not authorized', ['Davi Melo · 4A']],
+  ['Transport', 'School bus', ['João Lima · 5B']],
+  ['Class', '4A', ['Davi Melo · 4A', 'Ana Souza · 4A']],
+])('the %s filter keeps "%s"', async (filter, option, expectedNames) => {
+  await openResponses(await arrangeEvent({responses: [JOAO, ANA, DAVI]}));
+  await press(filter);
+  await pressInModal(option, 'radio');
+  await expectNames(expectedNames);
+});
+
+test('two spellings of one child are both flagged, newest first', async () => {
+  const responses = [JOAO, {...JOAO, participantName: ' joao  LIMA '}];
+  await openResponses(await arrangeEvent({responses}));
+  await expectNames(['joao LIMA · 5B', 'João Lima · 5B']);
+  expect(screen.getAllByText('Possible duplicate')).toHaveLength(2);
+});
+
+test.each([
+  ['siblings', {participantName: 'Luísa Lima', className: '4A'}],
+  ['twins', {participantName: 'Alice Lima', className: '5B'}],
+])('%s with one guardian are not flagged', async (_, sibling) => {
+  const responses = [{participantName: 'Ana Lima', className: '5B'}, sibling];
+  await openResponses(await arrangeEvent({responses}));
+  await screen.findByText('Ana Lima · 5B');
+  expect(screen.queryByText('Possible duplicate')).toBeNull();
+});
+
+test('a waiver is accepted, not authorized', async () => {
+  const details = {kind: 'waiver'};
+  await openResponses(await arrangeEvent({details, responses: [JOAO, DAVI]}));
+  expect(await screen.findByText('Accepted')).toBeOnTheScreen();
+  expect(screen.getByText('Not accepted')).toBeOnTheScreen();
+});
+
+test('the empty state shares the link', async () => {
+  const {organizer, event} = await arrangeEvent();
+  const {platform} = await openResponses({organizer, event});
+  await screen.findByText('No responses yet — share the link');
+  await press('Share link');
+  await screen.findByRole('button', {name: 'Share link', busy: false});
+  const [{message}] = platform.share.shareText.mock.lastCall;
+  expect(message).toContain(event.publicUrl);
+});
+
+test('a failed load recovers with Retry', async () => {
+  await openEvent(await arrangeEvent({responses: [JOAO]}));
+  await server.setFault('refusal');
+  await press('Responses');
+  await screen.findByText('Could not load');
+  await server.setFault('none');
+  await press('Retry');
+  await expectNames(['João Lima · 5B']);
+});
+
+test('the list stays searchable offline', async () => {
+  await openResponses(await arrangeEvent({responses: [JOAO, ANA]}));
+  await screen.findByText('João Lima · 5B');
+  await setConnected(false);
+  await fill(SEARCH, 'paulo');
+  await expectNames(['Ana Souza · 4A']);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+});

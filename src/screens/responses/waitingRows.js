@@ -1,0 +1,63 @@
+import {groupByClass} from './names';
+
+function getMatchType({rosterSuggestions}) {
+  return rosterSuggestions.length > 0 ? 'suggestion' : 'unlisted';
+}
+
+/**
+ * Returns a row for everyone who needs the organizer's attention. Its `type` is
+ * 'unanswered' (a roster entry), 'outdated' (must sign again), or, for a
+ * participant without a roster entry, 'suggestion' or 'unlisted'.
+ */
+export function listWaitingRows(participantList, hasRoster) {
+  const {participants, unansweredRosterEntries} = participantList;
+  const createRow = (type, subject) => ({
+    id: `${type}-${subject.id}`,
+    type,
+    participantName: subject.participantName,
+    className: subject.className,
+    subject,
+  });
+  return [
+    ...unansweredRosterEntries.map(entry => createRow('unanswered', entry)),
+    ...participants
+      .filter(participant => participant.hasOutdatedEventDetails)
+      .map(participant => createRow('outdated', participant)),
+    ...participants
+      .filter(participant => hasRoster && participant.rosterEntryId === null)
+      .map(participant => createRow(getMatchType(participant), participant)),
+  ];
+}
+
+export function filterByType(rows, ...types) {
+  return rows.filter(row => types.includes(row.type));
+}
+
+/** The rows of those who still have to sign. */
+export function filterAwaited(rows) {
+  return filterByType(rows, 'unanswered', 'outdated');
+}
+
+/** `5B · 12`, or `fallbackTitle · 12` for the group without a class. */
+export function formatGroupHeading({className, rows}, fallbackTitle) {
+  return `${className ?? fallbackTitle} · ${rows.length}`;
+}
+
+/** CardList items: matches to confirm, each class, then names off the roster. */
+export function buildWaitingItems(rows, eventClasses, t) {
+  const classFallback = t(eventClasses.length > 0 ? 'noClass' : 'tabs.waiting');
+  const sections = [
+    {heading: t('waiting.suggestions'), rows: filterByType(rows, 'suggestion')},
+    ...groupByClass(filterAwaited(rows), eventClasses).map(group => ({
+      heading: formatGroupHeading(group, classFallback),
+      rows: group.rows,
+    })),
+    {heading: t('waiting.unlisted'), rows: filterByType(rows, 'unlisted')},
+  ];
+  return sections
+    .filter(section => section.rows.length > 0)
+    .flatMap(section => [
+      {id: `heading-${section.rows[0].id}`, heading: section.heading},
+      ...section.rows,
+    ]);
+}

@@ -1,0 +1,61 @@
+import {randomUUID} from 'node:crypto';
+import {screen, waitFor} from '@testing-library/react-native';
+import {press, renderApp, server} from './renderApp';
+
+/** Publishes an event of a new organizer, with `responses` signed in order. */
+export async function arrangeEvent({details, roster, responses = []} = {}) {
+  const organizer = await server.createOrganizer();
+  const event = await organizer.publishEvent(details);
+  if (roster) {
+    await organizer.request('PUT', `/events/${event.id}/roster`, {
+      entries: roster,
+    });
+  }
+  const receipts = [];
+  for (const response of responses) {
+    receipts.push(await server.sign(event, response));
+  }
+  return {organizer, event, receipts};
+}
+
+export function recordPaperAnswer({organizer, event}, overrides) {
+  return organizer.request('POST', `/events/${event.id}/responses`, {
+    id: randomUUID(),
+    guardianName: 'Marta Lima',
+    participantName: 'João Lima',
+    className: '5B',
+    transport: 'School bus',
+    authorized: true,
+    answers: {},
+    ...overrides,
+  });
+}
+
+export async function openEvent({organizer, event}) {
+  const app = await renderApp({organizer});
+  await press(new RegExp(event.title));
+  await screen.findByRole('button', {name: 'Responses'});
+  return app;
+}
+
+export async function openResponses(scenario) {
+  const app = await openEvent(scenario);
+  await press('Responses');
+  return app;
+}
+
+/** FlashList recycles its cells, so their order in the tree is arbitrary. */
+function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
+/** Waits until the list's texts that match `pattern` are `expectedNames`. */
+export function expectNames(expectedNames, pattern = / · \d[AB]$/) {
+  return waitFor(() => {
+    const names = screen
+      .queryAllByText(pattern)
+      .sort((first, second) => getCellIndex(first) - getCellIndex(second))
+      .map(text => text.props.children);
+    expect(names).toEqual(expectedNames);
+  });
+}
