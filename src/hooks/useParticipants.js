@@ -3,8 +3,9 @@ import * as participantService from '../services/participantService';
 import {eventKeys} from './queryKeys';
 import useInvalidatingMutation from './useInvalidatingMutation';
 
-export function useParticipants(eventId) {
+export function useParticipants(eventId, queryOptions) {
   return useQuery({
+    ...queryOptions,
     queryKey: eventKeys.participants(eventId),
     queryFn: ({signal}) =>
       participantService.listParticipants(eventId, {signal}),

@@ -3,8 +3,9 @@ import * as responseService from '../services/responseService';
 import {eventKeys} from './queryKeys';
 import useInvalidatingMutation from './useInvalidatingMutation';
 
-export function useResponses(eventId) {
+export function useResponses(eventId, queryOptions) {
   return useQuery({
+    ...queryOptions,
     queryKey: eventKeys.responses(eventId),
     queryFn: ({signal}) => responseService.listResponses(eventId, {signal}),
   });

@@ -31,6 +31,11 @@ export function recordPaperAnswer({organizer, event}, overrides) {
   });
 }
 
+export async function listParticipants({organizer, event}) {
+  const path = `/events/${event.id}/participants`;
+  return (await organizer.request('GET', path)).participants;
+}
+
 export async function openEvent({organizer, event}) {
   const app = await renderApp({organizer});
   await press(new RegExp(event.title));

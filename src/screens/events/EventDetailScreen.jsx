@@ -15,6 +15,7 @@ import {useParticipants} from '../../hooks/useParticipants';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import {formatInstant} from '../../utils/dates';
 import {getEffectiveStatus} from '../../utils/eventSummary';
+import WaitingCard from '../responses/WaitingCard';
 import CodeCard from './CodeCard';
 import ConsentNotices from './ConsentNotices';
 import CountsCard from './CountsCard';
@@ -114,6 +115,10 @@ export default function EventDetailScreen({navigation, route}) {
                 <ConsentNotices
                   event={event}
                   participants={participantsQuery.data?.participants ?? []}
+                />
+                <WaitingCard
+                  event={event}
+                  participantList={participantsQuery.data}
                 />
                 <CodeCard event={event} />
               </>

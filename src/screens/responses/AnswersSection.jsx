@@ -7,7 +7,13 @@ import {createStyles} from '../../theme';
 
 function listAnswers(response, terms, t) {
   const transportRows = response.transport
-    ? [{id: 'transport', label: t('filters.transport'), text: response.transport}]
+    ? [
+        {
+          id: 'transport',
+          label: t('filters.transport'),
+          text: response.transport,
+        },
+      ]
     : [];
   const questionRows = terms.questions.map(({id, label, type}) => {
     const answer = response.answers[id];

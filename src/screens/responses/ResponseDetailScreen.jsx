@@ -20,6 +20,9 @@ import ResponseNotices from './ResponseNotices';
 import SignatureCard from './SignatureCard';
 import TermsCard from './TermsCard';
 
+// The screen beneath this one already keeps both lists current.
+const SHARED_QUERY_OPTIONS = {refetchOnMount: false};
+
 /** The event itself holds its current version, so that one is readable offline. */
 function findSignedTerms(response, event, termsVersions) {
   return response.termsVersion === event.termsVersion
@@ -50,8 +53,8 @@ export default function ResponseDetailScreen({navigation, route}) {
   const {eventId, responseId} = route.params;
   const {t} = useTranslation('responses');
   const eventQuery = useEvent(eventId);
-  const responsesQuery = useResponses(eventId);
-  const participantsQuery = useParticipants(eventId);
+  const responsesQuery = useResponses(eventId, SHARED_QUERY_OPTIONS);
+  const participantsQuery = useParticipants(eventId, SHARED_QUERY_OPTIONS);
   const termsQuery = useTermsVersions(eventId);
   const queries = [eventQuery, responsesQuery, participantsQuery, termsQuery];
   const refreshControl = useRefreshControl(queries);

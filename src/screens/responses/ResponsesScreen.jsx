@@ -86,7 +86,9 @@ function EventResponses({eventId, tab}) {
   const listQuery = isWaitingTab ? participantsQuery : responsesQuery;
 
   const header = (
-    <TopBar title={t('title')} action={event && <ResponsesMenu event={event} />}>
+    <TopBar
+      title={t('title')}
+      action={event && <ResponsesMenu event={event} />}>
       <SearchField
         label={t(isWaitingTab ? 'searchNames' : 'search')}
         value={query}

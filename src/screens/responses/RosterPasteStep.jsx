@@ -1,72 +1,24 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ClipboardIcon from 'react-native-heroicons/outline/ClipboardIcon';
-import DocumentDuplicateIcon from 'react-native-heroicons/outline/DocumentDuplicateIcon';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ErrorNotice from '../../components/ErrorNotice';
-import ListCard from '../../components/ListCard';
-import ListRow from '../../components/ListRow';
-import MenuSheet from '../../components/MenuSheet';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import TextField from '../../components/TextField';
 import TopBar from '../../components/TopBar';
-import {useEvents} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import {createStyles} from '../../theme';
-import {formatDate} from '../../utils/dates';
 import {showToast} from '../../utils/toast';
+import OtherEventPicker from './OtherEventPicker';
 
 function getTextError({error, data}, t) {
   if (error?.fieldErrors.text || error?.code === 'payload_too_large') {
     return t('import.tooMany');
   }
   return data?.entries.length === 0 ? t('import.noNames') : undefined;
-}
-
-/** Offers the rosters of the organizer's other events, when there are any. */
-function OtherEventPicker({eventId, onChoose}) {
-  const {t} = useTranslation('responses');
-  const isOnline = useIsOnline();
-  const [isOpen, setIsOpen] = useState(false);
-  const {data: events = []} = useEvents();
-  const items = events
-    .filter(event => event.id !== eventId && event.rosterCount > 0)
-    .map(event => ({
-      id: event.id,
-      label: event.title || t('untitledEvent'),
-      subtitle: [
-        t('roster.nameCount', {count: event.rosterCount}),
-        event.date && formatDate(event.date, 'medium', t),
-      ]
-        .filter(Boolean)
-        .join(' · '),
-      onPress: () => onChoose(event.id),
-    }));
-  if (items.length === 0) {
-    return null;
-  }
-  return (
-    <>
-      <ListCard>
-        <ListRow
-          icon={DocumentDuplicateIcon}
-          title={t('import.fromEvent')}
-          disabled={!isOnline}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListCard>
-      <MenuSheet
-        isOpen={isOpen}
-        title={t('import.fromEvent')}
-        items={items}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
 }
 
 /** Takes the pasted list. `previewRoster` is the mutation of `usePreviewRoster`. */

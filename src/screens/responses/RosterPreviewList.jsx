@@ -25,7 +25,8 @@ export default function RosterPreviewList({
   const {t} = useTranslation('responses');
   const classSheet = useDialog();
   const hasClasses = eventClasses.length > 0;
-  const isUnknown = className => hasClasses && !eventClasses.includes(className);
+  const isUnknown = className =>
+    hasClasses && !eventClasses.includes(className);
   const unknownClasses = groups
     .map(group => group.className)
     .filter(className => className !== null && isUnknown(className));

@@ -98,7 +98,9 @@ export default function RosterPreviewStep({eventId, preview, replaceRoster}) {
   );
 
   return (
-    <Screen header={<TopBar title={t('import.previewTitle')} />} footer={footer}>
+    <Screen
+      header={<TopBar title={t('import.previewTitle')} />}
+      footer={footer}>
       <QueryState queries={[eventQuery, rosterQuery]}>
         {() => (
           <RosterPreviewList

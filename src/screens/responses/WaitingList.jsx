@@ -8,10 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import useIsOnline from '../../hooks/useIsOnline';
-import {
-  formatParticipant,
-  getEffectiveStatus,
-} from '../../utils/eventSummary';
+import {formatParticipant, getEffectiveStatus} from '../../utils/eventSummary';
 import CardList from './CardList';
 import NameRow from './NameRow';
 import {formatGuardians} from './names';

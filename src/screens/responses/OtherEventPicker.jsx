@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import DocumentDuplicateIcon from 'react-native-heroicons/outline/DocumentDuplicateIcon';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import Sheet from '../../components/Sheet';
+import {useEvents} from '../../hooks/useEvents';
+import useIsOnline from '../../hooks/useIsOnline';
+import {formatDate} from '../../utils/dates';
+
+function describeRoster({rosterCount, date}, t) {
+  const nameCount = t('roster.nameCount', {count: rosterCount});
+  return date ? `${nameCount} · ${formatDate(date, 'medium', t)}` : nameCount;
+}
+
+/**
+ * Offers the organizer's other events that have a roster. `onChoose` gets the
+ * event's id after the sheet has closed.
+ */
+export default function OtherEventPicker({eventId, onChoose}) {
+  const {t} = useTranslation('responses');
+  const isOnline = useIsOnline();
+  const [isOpen, setIsOpen] = useState(false);
+  const [chosenId, setChosenId] = useState(null);
+  const {data: events = []} = useEvents();
+  const sourceEvents = events.filter(
+    event => event.id !== eventId && event.rosterCount > 0,
+  );
+  if (sourceEvents.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon={DocumentDuplicateIcon}
+          title={t('import.fromEvent')}
+          disabled={!isOnline}
+          onPress={() => {
+            setChosenId(null);
+            setIsOpen(true);
+          }}
+        />
+      </ListCard>
+      <Sheet
+        isOpen={isOpen}
+        title={t('import.fromEvent')}
+        onClose={() => setIsOpen(false)}
+        onClosed={() => chosenId && onChoose(chosenId)}>
+        {sourceEvents.map(event => (
+          <ListRow
+            key={event.id}
+            title={event.title || t('untitledEvent')}
+            subtitle={describeRoster(event, t)}
+            onPress={() => {
+              setChosenId(event.id);
+              setIsOpen(false);
+            }}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import fixture from '../../../fixtures/search.json';
+import {
+  filterResponses,
+  listFilterOptions,
+  NO_FILTERS,
+  searchResponses,
+} from './filterResponses';
+
+function buildResponse(overrides) {
+  return {
+    status: 'valid',
+    authorized: true,
+    transport: 'School bus',
+    className: '5º B',
+    ...overrides,
+  };
+}
+
+test.each(fixture.searches)('"$query" finds $expected', ({query, expected}) => {
+  const matches = searchResponses(fixture.responses, query);
+  expect(matches.map(response => response.participantName)).toEqual(expected);
+});
+
+test('a search normalizes only the query, however many rows there are', () => {
+  const responses = Array.from({length: 5000}, (_, index) => ({
+    searchText: `aluno ${index} 5b`,
+  }));
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+  const matches = searchResponses(responses, 'ALUNO 4999');
+  const callCount = normalize.mock.calls.length;
+  normalize.mockRestore();
+  expect(matches).toEqual([responses[4999]]);
+  expect(callCount).toBe(1);
+});
+
+test('a void response is not among the authorized', () => {
+  const responses = [buildResponse({status: 'void'}), buildResponse()];
+  const filters = {...NO_FILTERS, answer: 'authorized'};
+  expect(filterResponses(responses, filters)).toEqual([responses[1]]);
+});
+
+test('filters combine', () => {
+  const responses = [
+    buildResponse({className: '4A'}),
+    buildResponse({transport: 'Own transport'}),
+    buildResponse(),
+  ];
+  const filters = {answer: null, transport: 'school bus', className: '5b'};
+  expect(filterResponses(responses, filters)).toEqual([responses[2]]);
+});
+
+test('a removed class stays an option, and a respelled one is not repeated', () => {
+  const responses = ['5B', '3C', null].map(className => ({className}));
+  expect(listFilterOptions('className', ['5º B'], responses)).toEqual([
+    {value: '5b', label: '5º B'},
+    {value: '3c', label: '3C'},
+  ]);
+});

@@ -1,0 +1,128 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {getFutureDate} from '../../testing/apiClient';
+import {fill, press, server} from '../../testing/renderApp';
+import {
+  arrangeEvent,
+  expectNames,
+  listParticipants,
+  openEvent,
+  openResponses,
+} from '../../testing/responseScenarios';
+
+const ANA = {participantName: 'Ana Clara de Souza', className: '4A'};
+const DAVI = {participantName: 'Davi Melo', className: '5B'};
+const JOAO = {participantName: 'João Lima', className: '5B'};
+const ROSTER = [DAVI, JOAO, ANA];
+const HEADINGS_AND_NAMES =
+  /^(\d[AB] · \d+|Ana Clara de Souza|Davi Melo|João Lima)$/;
+
+async function openWaiting(scenario) {
+  const app = await openResponses(scenario);
+  await press(/Waiting/, 'tab');
+  return app;
+}
+
+test('an event without a roster has no Waiting tab', async () => {
+  await openResponses(await arrangeEvent({responses: [JOAO]}));
+  await screen.findByText('João Lima · 5B');
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+test('Event detail names who has not answered', async () => {
+  await openEvent(await arrangeEvent({roster: ROSTER, responses: [JOAO]}));
+  await screen.findByText('2 have not answered');
+  expect(screen.getByText('Davi Melo')).toBeOnTheScreen();
+  expect(screen.queryByText(/João Lima/)).toBeNull();
+});
+
+test('See all lists who has not answered by class', async () => {
+  await openEvent(await arrangeEvent({roster: ROSTER, responses: [JOAO]}));
+  await press('See all');
+  await expectNames(
+    ['4A · 1', 'Ana Clara de Souza', '5B · 1', 'Davi Melo'],
+    HEADINGS_AND_NAMES,
+  );
+});
+
+test('the search narrows the waiting list', async () => {
+  await openWaiting(await arrangeEvent({roster: ROSTER}));
+  await fill('Name or class', 'joao');
+  await expectNames(['5B · 1', 'João Lima'], HEADINGS_AND_NAMES);
+});
+
+test('the last response empties the waiting list live', async () => {
+  const scenario = await arrangeEvent({roster: [JOAO]});
+  await openWaiting(scenario);
+  await screen.findByText('João Lima');
+  await server.sign(scenario.event, JOAO);
+  expect(await screen.findByText('No one is missing')).toBeOnTheScreen();
+});
+
+test('Remind shares the deadline and the link, and names no child', async () => {
+  const details = {deadline: `${getFutureDate(10)}T15:00:00Z`};
+  const scenario = await arrangeEvent({details, roster: ROSTER});
+  const {platform} = await openWaiting(scenario);
+  await press('Remind');
+  await waitFor(() => expect(platform.share.shareText).toHaveBeenCalled());
+  const [{message}] = platform.share.shareText.mock.lastCall;
+  expect(message).toContain('Sign by');
+  expect(message).toContain(scenario.event.publicUrl);
+  expect(message).not.toMatch(/Ana|Davi|João/);
+});
+
+test('a closed event offers no reminder', async () => {
+  const {organizer, event} = await arrangeEvent({roster: ROSTER});
+  await organizer.request('POST', `/events/${event.id}/close`);
+  await openWaiting({organizer, event});
+  await screen.findByText(/Reopen the event to remind/);
+  expect(screen.queryByRole('button', {name: 'Remind'})).toBeNull();
+});
+
+test('after the date moves, earlier signers are marked and awaited', async () => {
+  const {organizer, event} = await arrangeEvent({responses: [JOAO, DAVI]});
+  await organizer.updateEvent(event, {date: getFutureDate(37)});
+  await openResponses({organizer, event});
+  expect(await screen.findAllByText('Before the change')).toHaveLength(2);
+  await press('Waiting (2)', 'tab');
+  expect(await screen.findAllByText(/Should sign again/)).toHaveLength(2);
+});
+
+test('a near name stays waiting until one tap confirms it', async () => {
+  const responses = [{participantName: 'Ana Souza', className: '4A'}];
+  await openWaiting(await arrangeEvent({roster: [ANA], responses}));
+  await screen.findByRole('tab', {name: 'Waiting (1)'});
+  await press('It is Ana Clara de Souza · 4A');
+  expect(await screen.findByText('No one is missing')).toBeOnTheScreen();
+});
+
+test('a name that fits two entries shows both', async () => {
+  const roster = [ANA, {participantName: 'Ana Beatriz Souza', className: '4A'}];
+  const responses = [{participantName: 'Ana Souza', className: '4A'}];
+  await openWaiting(await arrangeEvent({roster, responses}));
+  expect(await screen.findAllByRole('button', {name: /^It is/})).toHaveLength(
+    2,
+  );
+});
+
+test('a nickname can be linked to any unanswered name', async () => {
+  const responses = [{participantName: 'Joca'}];
+  const scenario = await arrangeEvent({roster: ROSTER, responses});
+  await openWaiting(scenario);
+  await press(/Joca · 5B/);
+  await press(/Choose from the class list/);
+  await press(/João Lima · 5B/);
+  await screen.findByRole('button', {name: 'Unlink'});
+  expect(await listParticipants(scenario)).toMatchObject([JOAO]);
+});
+
+test('Unlink takes the answer off the roster entry', async () => {
+  const scenario = await arrangeEvent({roster: ROSTER, responses: [JOAO]});
+  await openResponses(scenario);
+  await press(/João Lima · 5B/);
+  await press(/Compare, merge or split/);
+  await press('Unlink');
+  await screen.findByText('Not linked to any name yet');
+  expect(await listParticipants(scenario)).toMatchObject([
+    {rosterEntryId: null},
+  ]);
+});
