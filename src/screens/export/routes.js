@@ -1,1 +1,7 @@
-export default [];
+import ExportScreen from './ExportScreen';
+import PdfPreviewScreen from './PdfPreviewScreen';
+
+export default [
+  {name: 'Export', component: ExportScreen},
+  {name: 'PdfPreview', component: PdfPreviewScreen},
+];

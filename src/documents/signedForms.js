@@ -1,0 +1,170 @@
+import {formatPhone} from '../utils/phone';
+import DocumentError from './DocumentError';
+import {formatAnswer, formatZonedInstant, joinParts} from './formatting';
+import {createMark, createPngImage, createRule} from './layout/graphics';
+import {createRow, createText} from './layout/rows';
+import {
+  createSectionRow,
+  listMastheadItems,
+  listTermsVariants,
+  paginateDocument,
+  renderDocument,
+} from './pages';
+
+const PNG_BASE64_PREFIX = 'iVBORw0KGgo';
+const SIGNATURE_HEIGHT = 45;
+
+function createVerdictRow(form, {kind}, t) {
+  const {participantName, authorized} = form;
+  const answer = authorized ? 'accepted' : 'declined';
+  const verdict = t(`documents:${kind}.${answer}`).toUpperCase();
+  const statement = t(`documents:${kind}.${answer}Statement`, {
+    participantName,
+  });
+  return createRow('box', [
+    {width: 30, items: [createMark(authorized ? 'check' : 'cross', 30)]},
+    {items: [createText('verdict', verdict), createText('body', statement)]},
+  ]);
+}
+
+function createPeopleRow(form, t) {
+  const phone = form.guardianPhone && formatPhone(form.guardianPhone);
+  const fields = [
+    {name: 'participant', value: form.participantName, weight: 3},
+    {name: 'class', value: form.className, weight: 1},
+    {name: 'guardian', value: form.guardianName, weight: 3},
+    {name: 'phone', value: phone, width: 78},
+    {name: 'transport', value: form.transport, weight: 2.2},
+  ];
+  return createRow(
+    'block',
+    fields
+      .filter(field => field.value)
+      .map(({name, value, ...size}) => ({
+        ...size,
+        items: [
+          createText('caption', t(`documents:fields.${name}`)),
+          createText('smallStrong', value),
+        ],
+      })),
+  );
+}
+
+function listAnswerRows({answers, authorized}, {questions}, t) {
+  // A guardian who declines is asked no questions.
+  const rows = questions
+    .filter(question => authorized || answers[question.id])
+    .map(question => {
+      const answer = answers[question.id];
+      const answerText = answer
+        ? createText('smallStrong', formatAnswer(question, answer, t))
+        : createText('caption', t('documents:unanswered'));
+      return createRow('answer', [
+        {items: [createText('small', question.label)]},
+        {items: [answerText]},
+      ]);
+    });
+  return rows.length > 0
+    ? [createSectionRow(t('documents:fields.answers')), ...rows]
+    : [];
+}
+
+function listSignatureItems(form, t) {
+  if (form.source === 'paper') {
+    return [
+      createText('bodyStrong', t('documents:paper.title')),
+      createText('small', t('documents:paper.message')),
+    ];
+  }
+  if (!form.signaturePng?.startsWith(PNG_BASE64_PREFIX)) {
+    throw new DocumentError(
+      'signature_missing',
+      `Response ${form.id} has no PNG signature`,
+    );
+  }
+  return [
+    createPngImage(form.signaturePng, SIGNATURE_HEIGHT),
+    createRule(2.25),
+    createText('caption', t('common:signatureOf', {name: form.guardianName})),
+  ];
+}
+
+function createSignatureRow(form, terms, t) {
+  const isPaper = form.source === 'paper';
+  const time = formatZonedInstant(form.signedAtLocal, terms.timeZone, t);
+  const reference = joinParts([
+    t('documents:receipt', {receiptNo: form.receiptNo}),
+    t('documents:termsVersion', {version: terms.version}),
+  ]);
+  const evidenceItems = [
+    createText(
+      'captionStrong',
+      t(isPaper ? 'documents:recordedAt' : 'documents:signedAt', {time}),
+    ),
+    createText('captionStrong', reference),
+    !isPaper && createText('caption', t('documents:declaration')),
+    createText('caption', `${t('documents:hash')}\n${form.contentHash}`),
+  ];
+  return createRow('signature', [
+    {items: listSignatureItems(form, t)},
+    {width: 304, items: evidenceItems},
+  ]);
+}
+
+function layOutTermsVersion(terms, t) {
+  const documentName = t(`documents:${terms.kind}.name`);
+  return {
+    terms,
+    mastheadRow: createRow('block', [
+      {items: listMastheadItems(documentName, terms, t)},
+    ]),
+    termsVariants: listTermsVariants(terms, t),
+  };
+}
+
+function paginateForm(form, {terms, mastheadRow, termsVariants}, context) {
+  const {t} = context;
+  const openingRows = [
+    mastheadRow,
+    createVerdictRow(form, terms, t),
+    createPeopleRow(form, t),
+  ];
+  const closingRows = [
+    ...listAnswerRows(form, terms, t),
+    createSignatureRow(form, terms, t),
+  ];
+  return paginateDocument(
+    {
+      rowVariants: termsVariants.map(termsRows => [
+        ...openingRows,
+        ...termsRows,
+        ...closingRows,
+      ]),
+      subject: joinParts([
+        form.participantName,
+        t('documents:receipt', {receiptNo: form.receiptNo}),
+      ]),
+      details: terms,
+    },
+    context,
+  );
+}
+
+/**
+ * Starts each form on its own page, with the terms that it was signed under.
+ * @param {{event: object, forms: object[], termsVersions: object[]}} data
+ * @param {import('./pages').DocumentContext} context
+ * @returns {import('./pages').RenderedDocument}
+ * @throws {DocumentError} `signature_missing`
+ */
+export function buildSignedForms({event, forms, termsVersions}, context) {
+  const {t} = context;
+  const layouts = new Map(
+    termsVersions.map(terms => [terms.version, layOutTermsVersion(terms, t)]),
+  );
+  const pages = forms.flatMap(form =>
+    paginateForm(form, layouts.get(form.termsVersion), context),
+  );
+  const title = joinParts([t('documents:names.signedForms'), event.title]);
+  return renderDocument({title, pages}, context);
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {listResponseIds} from '../../documents/participants';
+import {
+  DEFAULT_PART_SIZE,
+  getReducedPartSize,
+  hasOversizedClass,
+  planParts,
+} from './parts';
+
+const INITIAL_STATE = {
+  reducedPartSize: null,
+  fixedParts: [],
+  selectedIndex: 0,
+  exportedIndexes: [],
+};
+
+/**
+ * The parts in which the signed forms of `participants` are exported; `list`
+ * is empty while one file will do.
+ */
+export default function useParts(participants, event) {
+  const [state, setState] = useState(INITIAL_STATE);
+  const {reducedPartSize, fixedParts, exportedIndexes} = state;
+  const updateState = changes => setState(value => ({...value, ...changes}));
+  const isSplit =
+    reducedPartSize !== null ||
+    fixedParts.length > 0 ||
+    hasOversizedClass(participants, event);
+  const partSize = reducedPartSize ?? DEFAULT_PART_SIZE;
+  const list = isSplit ? planParts({participants, partSize, fixedParts}) : [];
+  const selectedIndex = Math.min(state.selectedIndex, list.length - 1);
+
+  return {
+    list,
+    selectedIndex,
+    exportedIndexes,
+    select: index => updateState({selectedIndex: index}),
+    reset: () => setState(INITIAL_STATE),
+    fix: () => updateState({fixedParts: list}),
+    markExported: () =>
+      updateState({
+        exportedIndexes: [...exportedIndexes, selectedIndex],
+        selectedIndex: selectedIndex + 1,
+      }),
+    splitAfterTimeout() {
+      const formCount = listResponseIds(participants).length;
+      if (!isSplit && formCount > 1) {
+        updateState({reducedPartSize: getReducedPartSize(formCount)});
+      }
+    },
+  };
+}
