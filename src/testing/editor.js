@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {parseLocalDate} from '../utils/dates';
 import {getFutureDate} from './apiClient';
+import {INVITATION_JPEG} from './media';
 import {fill, press, pressInModal, renderApp, server} from './renderApp';
 
 /** Signs in a new organizer and opens the editor of a new event. */
@@ -66,4 +67,15 @@ export async function saveEvent(organizer) {
   await press('Save');
   await waitForDetail();
   return (await listEvents(organizer))[0];
+}
+
+/** Picks the sample invitation, which stays in `platform`'s file cache. */
+export async function addPhoto(platform) {
+  const uri = `data:image/jpeg;base64,${INVITATION_JPEG.toString('base64')}`;
+  platform.files.contents.set(uri, INVITATION_JPEG);
+  platform.photos.pickPhoto.mockResolvedValue({status: 'picked', uri});
+  const fileExists = jest.spyOn(platform.files, 'fileExists');
+  await press('Library');
+  // The editor looks for the file once the photo is among its values.
+  await waitFor(() => expect(fileExists).toHaveBeenCalledWith(uri));
 }

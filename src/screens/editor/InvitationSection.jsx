@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import CameraIcon from 'react-native-heroicons/outline/CameraIcon';
 import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
@@ -8,6 +8,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import Field from '../../components/Field';
+import IconButton from '../../components/IconButton';
 import InviteImage from '../../components/InviteImage';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
@@ -86,10 +87,20 @@ export default function InvitationSection({form}) {
       <Card>
         <Field error={error}>
           {hasInvitation ? (
-            <InviteImage
-              uri={localUri ?? storedImage.data}
-              style={styles.image}
-            />
+            <View>
+              <InviteImage
+                uri={localUri ?? storedImage.data}
+                style={styles.image}
+              />
+              <View style={styles.removeButton}>
+                <IconButton
+                  variant="header"
+                  icon={TrashIcon}
+                  label={t('invitation.remove')}
+                  onPress={() => setPhoto(null)}
+                />
+              </View>
+            </View>
           ) : (
             <AppText variant="secondary" color="textSecondary">
               {t('invitation.hint')}
@@ -101,19 +112,12 @@ export default function InvitationSection({form}) {
           <Button icon={PhotoIcon} {...getSourceProps('library')} />
           <Button icon={CameraIcon} {...getSourceProps('camera')} />
         </Columns>
-        {hasInvitation && (
-          <Button
-            variant="dangerSoft"
-            icon={TrashIcon}
-            label={t('invitation.remove')}
-            onPress={() => setPhoto(null)}
-          />
-        )}
       </Card>
     </Section>
   );
 }
 
-const useStyles = createStyles(({radii}) => ({
+const useStyles = createStyles(({radii, spacing}) => ({
   image: {borderRadius: radii.button},
+  removeButton: {position: 'absolute', top: spacing.sm, right: spacing.sm},
 }));

@@ -47,7 +47,7 @@ export default function LabelListField({
         multiline
         rows={1}
         label={label}
-        placeholder={placeholder}
+        placeholder={labels.length > 0 ? t('list.addAnother') : placeholder}
         error={error}
         value={pendingText}
         onChangeText={text => onChange(setPendingText(value, text, rule))}

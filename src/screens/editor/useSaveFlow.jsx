@@ -37,10 +37,18 @@ export default function useSaveFlow({event, draft, onInvalid}) {
   const openDetail = () =>
     navigation.popTo('EventDetail', {eventId: draft.eventId});
 
+  function handleNewerEvent(newerEvent) {
+    draft.reportNewerEvent(newerEvent);
+    if (draft.changedFields.length > 0) {
+      setOpenDialog('version');
+    } else {
+      showToast(t('version.adopted'), 'error');
+    }
+  }
+
   function handleError(error) {
     if (error.newerEvent) {
-      draft.reportNewerEvent(error.newerEvent);
-      setOpenDialog('version');
+      handleNewerEvent(error.newerEvent);
     } else if (error.code === 'validation_failed') {
       onInvalid(error.fieldErrors);
     }

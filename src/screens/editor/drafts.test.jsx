@@ -1,0 +1,121 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {
+  chooseMenuItem,
+  openDetail,
+  openEditor,
+  openNewEvent,
+  saveEvent,
+} from '../../testing/editor';
+import {fill, press, pressInModal, server} from '../../testing/renderApp';
+
+const RESTORED_TITLE = 'Continuing where you stopped';
+
+async function reopenNewEvent() {
+  await press('New event');
+  return screen.findByLabelText('Title');
+}
+
+/** Signs in through the screens, with the newly mailed code. */
+async function signIn(email) {
+  const usedCodeCount = await countCodes(email);
+  await fill('E-mail', email);
+  await press('Send me a code');
+  await waitFor(async () =>
+    expect(await countCodes(email)).toBe(usedCodeCount + 1),
+  );
+  await fill('6-digit code', await server.readSignInCode(email));
+}
+
+async function countCodes(email) {
+  const {messages} = await server.send('GET', '/dev/mail');
+  return messages.filter(({to}) => to === email).length;
+}
+
+async function typeUntilSessionExpires() {
+  const {organizer} = await openNewEvent();
+  await fill('Title', 'Museum');
+  await organizer.request('POST', '/auth/sign-out');
+  await screen.findByText('Your session has ended');
+  return organizer;
+}
+
+test('the draft survives a restart', async () => {
+  const {restart} = await openNewEvent();
+  await fill('Title', 'Museum');
+  await fill('Classes', '5B');
+  await restart();
+
+  expect(await reopenNewEvent()).toHaveDisplayValue('Museum');
+  expect(screen.getByLabelText('Classes')).toHaveDisplayValue('5B');
+  expect(screen.getByText(RESTORED_TITLE)).toBeOnTheScreen();
+});
+
+test('the draft survives going back', async () => {
+  await openNewEvent();
+  await fill('Title', 'Museum');
+  await press('Back');
+
+  expect(await screen.findByText(/kept on this phone/)).toBeOnTheScreen();
+  expect(await reopenNewEvent()).toHaveDisplayValue('Museum');
+});
+
+test('the draft survives an expired session', async () => {
+  const organizer = await typeUntilSessionExpires();
+  await signIn(organizer.user.email);
+  expect(await reopenNewEvent()).toHaveDisplayValue('Museum');
+});
+
+test('another account does not get the draft of an expired session', async () => {
+  await typeUntilSessionExpires();
+  await signIn('colleague@school.example');
+  expect(await reopenNewEvent()).toHaveDisplayValue('');
+});
+
+test('saving leaves no draft behind', async () => {
+  const {organizer} = await openNewEvent();
+  await fill('Title', 'Museum');
+  await saveEvent(organizer);
+  await press('Back');
+  expect(await reopenNewEvent()).toHaveDisplayValue('');
+});
+
+test('discarding restored changes returns to the saved event', async () => {
+  const organizer = await server.createOrganizer();
+  await openEditor(organizer, await organizer.publishEvent());
+  await fill('Title', 'Museum');
+  await press('Back');
+  await chooseMenuItem('Edit');
+  await press('Discard changes');
+  await pressInModal('Discard');
+
+  expect(await screen.findByDisplayValue('Trip to the zoo')).toBeOnTheScreen();
+  expect(screen.queryByText(RESTORED_TITLE)).not.toBeOnTheScreen();
+});
+
+test('Publish on the detail shows unsaved changes instead of publishing them', async () => {
+  const organizer = await server.createOrganizer();
+  await openEditor(organizer, await organizer.createDraft());
+  await fill('Title', 'Museum');
+  await press('Back');
+  await press('Publish');
+
+  expect(await screen.findByText(RESTORED_TITLE)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Publish'})).not.toBeBusy();
+});
+
+test('a draft older than the event on the server keeps its input and says so', async () => {
+  const organizer = await server.createOrganizer();
+  const event = await organizer.publishEvent();
+  const {restart} = await openEditor(organizer, event);
+  await fill('Title', 'Museum');
+  await press('Back');
+  await organizer.updateEvent(event, {location: 'Gate 2'});
+  await restart();
+  await openDetail(event);
+  await chooseMenuItem('Edit');
+
+  expect(
+    await screen.findByText('This event has a newer version'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Museum');
+});

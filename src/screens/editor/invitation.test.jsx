@@ -1,0 +1,77 @@
+import {screen} from '@testing-library/react-native';
+import {
+  addPhoto,
+  listEvents,
+  openEditor,
+  openNewEvent,
+  saveEvent,
+} from '../../testing/editor';
+import {press, server} from '../../testing/renderApp';
+
+test('a denied permission is explained, with a way to Settings', async () => {
+  const {platform} = await openNewEvent();
+  platform.photos.pickPhoto.mockResolvedValue({status: 'denied'});
+  await press('Camera');
+
+  expect(await screen.findByText(/no access to the camera/)).toBeOnTheScreen();
+  await press('Open Settings');
+  expect(platform.photos.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a device without a camera is told to use the library', async () => {
+  const {platform} = await openNewEvent();
+  platform.photos.pickPhoto.mockResolvedValue({status: 'unavailable'});
+  await press('Camera');
+  expect(await screen.findByText(/no camera available/)).toBeOnTheScreen();
+});
+
+test('an unreadable image is explained and keeps the earlier photo', async () => {
+  const {platform, organizer} = await openNewEvent();
+  await addPhoto(platform);
+  platform.photos.pickPhoto.mockRejectedValue(new Error('Decoding failed'));
+  await press('Library');
+
+  expect(await screen.findByText(/could not be read/)).toBeOnTheScreen();
+  expect((await saveEvent(organizer)).inviteImageKey).not.toBeNull();
+});
+
+test('a photo cleared from the cache is reported and blocks saving', async () => {
+  const {platform, organizer, restart} = await openNewEvent();
+  await addPhoto(platform);
+  platform.files.contents.clear();
+  await restart();
+  await press('New event');
+
+  expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
+  await press('Save');
+  await screen.findByText('Could not save');
+  expect(await listEvents(organizer)).toEqual([]);
+});
+
+describe('a stored invitation', () => {
+  let organizer;
+  let platform;
+  let inviteImageKey;
+
+  beforeEach(async () => {
+    organizer = await server.createOrganizer();
+    inviteImageKey = await organizer.uploadInvitation();
+    const event = await organizer.publishEvent({inviteImageKey});
+    ({platform} = await openEditor(organizer, event));
+  });
+
+  test('is kept by a save', async () => {
+    expect(await saveEvent(organizer)).toMatchObject({inviteImageKey});
+  });
+
+  test('can be removed', async () => {
+    await press('Remove photo');
+    expect((await saveEvent(organizer)).inviteImageKey).toBeNull();
+  });
+
+  test('can be replaced', async () => {
+    await addPhoto(platform);
+    const event = await saveEvent(organizer);
+    expect([null, inviteImageKey]).not.toContain(event.inviteImageKey);
+  });
+});
