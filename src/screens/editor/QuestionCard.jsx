@@ -57,7 +57,6 @@ export default function QuestionCard({
       <TextField
         isLabelHidden
         multiline
-        rows={2}
         label={t('questions.title', {number})}
         placeholder={t(`questions.placeholders.${type}`)}
         autoFocus={autoFocus}
