@@ -1,0 +1,14 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {recordPaperAnswer} from '../services/paperAnswerService';
+import {invalidateEvent} from './queryKeys';
+
+export function useRecordPaperAnswer(eventId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: answer => recordPaperAnswer(eventId, answer),
+    // A request that failed may have been stored, or refused for an edited event.
+    onSettled: () => {
+      invalidateEvent(queryClient, eventId);
+    },
+  });
+}
