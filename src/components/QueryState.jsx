@@ -1,3 +1,4 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import ArrowPathIcon from 'react-native-heroicons/outline/ArrowPathIcon';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
@@ -14,6 +15,7 @@ function isNotFound(query) {
 
 function Placeholder({queries, notFoundMessage}) {
   const {t} = useTranslation();
+  const queryClient = useQueryClient();
   if (queries.some(isNotFound)) {
     return (
       <EmptyState
@@ -47,7 +49,12 @@ function Placeholder({queries, notFoundMessage}) {
       action={{
         label: t('retry'),
         icon: ArrowPathIcon,
-        onPress: () => failedQueries.forEach(query => query.refetch()),
+        // Queries that still show cached data failed for the same reason.
+        onPress: () =>
+          queryClient.refetchQueries({
+            type: 'active',
+            predicate: query => query.state.status === 'error',
+          }),
       }}
     />
   );
