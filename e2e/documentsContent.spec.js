@@ -45,7 +45,8 @@ test.describe('a signed form', () => {
 
     expect(text).toContain("I authorize Conceição D'Ávila to take part");
     expect(text).toContain('Signature of Łucja {{name}} $t(yes)');
-    expect(text).toMatch(/Bring <b>& lunch\n\s*and a hat\s+🚌/);
+    expect(text).toMatch(/Bring <b>& lunch\n\s*and a hat/);
+    expect(text).toContain('🚌');
   });
 
   test('has the time in the event’s zone, the receipt and the hash', async ({

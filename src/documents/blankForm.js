@@ -9,7 +9,7 @@ import {
   createSectionRow,
   listMastheadItems,
   listTermsVariants,
-  paginateDocument,
+  createPaginator,
   renderDocument,
 } from './pages';
 
@@ -49,7 +49,7 @@ function createWritingRow(fields, options) {
     weight,
     items: [createRule(WRITING_HEIGHT), createText('caption', label)],
   }));
-  return createRow('paragraph', cells, options);
+  return createRow('writing', cells, options);
 }
 
 /** Lays out checkboxes in as many columns as the longest option allows. */
@@ -79,7 +79,7 @@ function listOptionItems(options, width) {
 function createQuestionRow({label, options}) {
   const listAnswerItems = width =>
     options ? listOptionItems(options, width) : [createRule(WRITING_HEIGHT)];
-  return createRow(options ? 'tableRow' : 'paragraph', [
+  return createRow(options ? 'tableRow' : 'writingAnswer', [
     {width: 190, items: [createText('small', label)]},
     {items: listAnswerItems},
   ]);
@@ -148,10 +148,8 @@ export function buildBlankForm({event}, context) {
     ...termsRows,
     ...formRows,
   ]);
-  const pages = paginateDocument(
-    {rowVariants, subject: name, details: event},
-    context,
-  );
+  const paginate = createPaginator(event, context);
+  const pages = paginate(name, rowVariants);
   const title = joinParts([name, event.title]);
   return renderDocument({title, pages}, context);
 }

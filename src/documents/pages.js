@@ -4,7 +4,7 @@ import {formatDate, formatInstant} from '../utils/dates';
 import {formatSchedule, joinParts} from './formatting';
 import {renderHtmlDocument} from './layout/html';
 import {paginateRows} from './layout/paginate';
-import {createRow, createText, renderRow} from './layout/rows';
+import {createRow, createText, renderPage} from './layout/rows';
 import {CONTENT_HEIGHT} from './layout/styles';
 
 /**
@@ -18,13 +18,19 @@ import {CONTENT_HEIGHT} from './layout/styles';
  */
 
 // From the most readable to the most compact.
-const TERMS_STYLE_NAMES = ['body', 'small', 'finePrint'];
+const TERMS_LAYOUTS = [
+  {textStyle: 'body', rowStyle: 'paragraph', hasTitle: true},
+  {textStyle: 'small', rowStyle: 'paragraph', hasTitle: true},
+  {textStyle: 'finePrint', rowStyle: 'paragraph', hasTitle: true},
+  {textStyle: 'densePrint', rowStyle: 'denseParagraph', hasTitle: false},
+];
 
-function createRunningHead({t, generatedAt, heading}, pageLabel) {
-  const generated = t('documents:generatedAt', {
-    time: formatInstant(generatedAt, t),
-  });
-  const origin = joinParts([t('common:appName'), generated]);
+function formatOrigin({t, generatedAt}) {
+  const time = formatInstant(generatedAt, t);
+  return joinParts([t('common:appName'), t('documents:generatedAt', {time})]);
+}
+
+function createRunningHead({origin, heading, pageLabel}) {
   return createRow('runningHead', [
     {width: 190, items: [createText('caption', origin)]},
     {align: 'center', items: [createText('captionStrong', heading)]},
@@ -47,16 +53,18 @@ export function createSectionRow(title) {
   });
 }
 
-/** Returns the rows of the terms once for each type size, largest first. */
+/** Returns the rows of the terms once for each of `TERMS_LAYOUTS`. */
 export function listTermsVariants({kind, description}, t) {
   const paragraphs = description.split(/\n\s*\n/).filter(Boolean);
   if (paragraphs.length === 0) {
     return [[]];
   }
-  return TERMS_STYLE_NAMES.map(styleName => [
-    createSectionRow(t(`documents:${kind}.terms`)),
+  const titleRow = createSectionRow(t(`documents:${kind}.terms`));
+  const dividerRow = createRow('answer', [{items: []}]);
+  return TERMS_LAYOUTS.map(({textStyle, rowStyle, hasTitle}) => [
+    hasTitle ? titleRow : dividerRow,
     ...paragraphs.map(paragraph =>
-      createRow('paragraph', [{items: [createText(styleName, paragraph)]}], {
+      createRow(rowStyle, [{items: [createText(textStyle, paragraph)]}], {
         isSplittable: true,
       }),
     ),
@@ -64,35 +72,37 @@ export function listTermsVariants({kind, description}, t) {
 }
 
 /**
- * Paginates the first of `rowVariants` among those that need the fewest pages.
- * Each page after the first is labelled as a continuation of `subject`.
+ * Returns `paginate(subject, rowVariants)`, which lays out the first of the
+ * variants that need the fewest pages, and labels each page after the first as
+ * a continuation of `subject`. `details` is an event or a terms version.
  */
-export function paginateDocument({rowVariants, subject, details}, context) {
-  const {t} = context;
+export function createPaginator(details, context) {
+  const {t, heading} = context;
   const eventLine = joinParts([
     details.title,
     formatDate(details.date, 'medium', t),
   ]);
-  const continuationRow = createRow('block', [
-    {
-      items: [
-        createText('bodyStrong', t('documents:continued', {subject})),
-        createText('small', eventLine),
-      ],
-    },
-  ]);
-  const options = {
-    pageHeight: CONTENT_HEIGHT - createRunningHead(context).height,
-    continuationRows: [continuationRow],
+  const runningHead = createRunningHead({
+    origin: formatOrigin(context),
+    heading,
+  });
+  const pageHeight = CONTENT_HEIGHT - runningHead.height;
+  return function paginate(subject, rowVariants) {
+    const items = [
+      createText('bodyStrong', t('documents:continued', {subject})),
+      createText('small', eventLine),
+    ];
+    const continuationRows = [createRow('block', [{items}])];
+    return rowVariants
+      .map(rows => paginateRows(rows, {pageHeight, continuationRows}))
+      .reduce((best, pages) => (pages.length < best.length ? pages : best));
   };
-  return rowVariants
-    .map(rows => paginateRows(rows, options))
-    .reduce((best, pages) => (pages.length < best.length ? pages : best));
 }
 
 /** @returns {RenderedDocument} */
 export function renderDocument({title, pages}, context) {
-  const {t, usesCssPageMargin} = context;
+  const {t, heading, usesCssPageMargin} = context;
+  const origin = formatOrigin(context);
   const pageCount = pages.length;
   const html = renderHtmlDocument({
     title,
@@ -100,9 +110,10 @@ export function renderDocument({title, pages}, context) {
     usesCssPageMargin,
     pages: pages.map((rows, index) => {
       const pageLabel = t('documents:page', {pageNumber: index + 1, pageCount});
-      return [createRunningHead(context, pageLabel), ...rows]
-        .map(renderRow)
-        .join('');
+      return renderPage([
+        createRunningHead({origin, heading, pageLabel}),
+        ...rows,
+      ]);
     }),
   });
   return {html, pageCount};

@@ -2,7 +2,7 @@ import {listCheckRows} from './checksBox';
 import {joinParts} from './formatting';
 import {createRow, createText} from './layout/rows';
 import {listAttendanceColumns, listBusColumns} from './listColumns';
-import {listMastheadItems, paginateDocument, renderDocument} from './pages';
+import {listMastheadItems, createPaginator, renderDocument} from './pages';
 import {
   groupByClass,
   groupByTransport,
@@ -129,10 +129,8 @@ export function buildParticipantList(type, data, context) {
       ),
     ),
   ];
-  const pages = paginateDocument(
-    {rowVariants: [rows], subject: name, details: event},
-    context,
-  );
+  const paginate = createPaginator(event, context);
+  const pages = paginate(name, [rows]);
   const title = joinParts([name, event.title]);
   return renderDocument({title, pages}, context);
 }

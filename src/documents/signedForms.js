@@ -7,7 +7,7 @@ import {
   createSectionRow,
   listMastheadItems,
   listTermsVariants,
-  paginateDocument,
+  createPaginator,
   renderDocument,
 } from './pages';
 
@@ -111,7 +111,9 @@ function createSignatureRow(form, terms, t) {
   ]);
 }
 
-function layOutTermsVersion(terms, t) {
+/** Lays out once what all forms of one terms version share. */
+function layOutTermsVersion(terms, context) {
+  const {t} = context;
   const documentName = t(`documents:${terms.kind}.name`);
   return {
     terms,
@@ -119,11 +121,11 @@ function layOutTermsVersion(terms, t) {
       {items: listMastheadItems(documentName, terms, t)},
     ]),
     termsVariants: listTermsVariants(terms, t),
+    paginate: createPaginator(terms, context),
   };
 }
 
-function paginateForm(form, {terms, mastheadRow, termsVariants}, context) {
-  const {t} = context;
+function paginateForm(form, {terms, mastheadRow, termsVariants, paginate}, t) {
   const openingRows = [
     mastheadRow,
     createVerdictRow(form, terms, t),
@@ -133,20 +135,17 @@ function paginateForm(form, {terms, mastheadRow, termsVariants}, context) {
     ...listAnswerRows(form, terms, t),
     createSignatureRow(form, terms, t),
   ];
-  return paginateDocument(
-    {
-      rowVariants: termsVariants.map(termsRows => [
-        ...openingRows,
-        ...termsRows,
-        ...closingRows,
-      ]),
-      subject: joinParts([
-        form.participantName,
-        t('documents:receipt', {receiptNo: form.receiptNo}),
-      ]),
-      details: terms,
-    },
-    context,
+  const subject = joinParts([
+    form.participantName,
+    t('documents:receipt', {receiptNo: form.receiptNo}),
+  ]);
+  return paginate(
+    subject,
+    termsVariants.map(termsRows => [
+      ...openingRows,
+      ...termsRows,
+      ...closingRows,
+    ]),
   );
 }
 
@@ -160,10 +159,13 @@ function paginateForm(form, {terms, mastheadRow, termsVariants}, context) {
 export function buildSignedForms({event, forms, termsVersions}, context) {
   const {t} = context;
   const layouts = new Map(
-    termsVersions.map(terms => [terms.version, layOutTermsVersion(terms, t)]),
+    termsVersions.map(terms => [
+      terms.version,
+      layOutTermsVersion(terms, context),
+    ]),
   );
   const pages = forms.flatMap(form =>
-    paginateForm(form, layouts.get(form.termsVersion), context),
+    paginateForm(form, layouts.get(form.termsVersion), t),
   );
   const title = joinParts([t('documents:names.signedForms'), event.title]);
   return renderDocument({title, pages}, context);

@@ -2,7 +2,13 @@
 // stacks items: text, which can break between lines, or a graphic, which cannot.
 
 import {escapeHtml} from './html';
-import {CELL_GAP, CONTENT_WIDTH, ROW_STYLES, TEXT_STYLES} from './styles';
+import {
+  CELL_GAP,
+  CONTENT_HEIGHT,
+  CONTENT_WIDTH,
+  ROW_STYLES,
+  TEXT_STYLES,
+} from './styles';
 import {wrapText} from './textMetrics';
 
 /**
@@ -130,8 +136,12 @@ function renderCell({width, align, items}) {
   return `<div class="${align}" style="width:${width}pt">${content}</div>`;
 }
 
-export function renderRow({styleName, cells}) {
-  return `<div class="row ${styleName}">${cells.map(renderCell).join('')}</div>`;
+/** `stretchRatio` is the share of the row's `marginStretch` to apply. */
+function renderRow({styleName, cells}, stretchRatio = 0) {
+  const {marginTop, marginStretch} = ROW_STYLES[styleName];
+  const margin = marginTop + Math.floor(marginStretch * stretchRatio);
+  const content = cells.map(renderCell).join('');
+  return `<div class="row ${styleName}" style="margin-top:${margin}pt">${content}</div>`;
 }
 
 /** Lays `cells` side by side inside a cell that is `width` points wide. */
@@ -142,4 +152,15 @@ export function createNestedRow(cells, width) {
 
 export function getTotalHeight(rows) {
   return sumValues(rows.map(row => row.height));
+}
+
+/** Renders one page, spacing its rows out as far as its spare height allows. */
+export function renderPage(rows) {
+  const spareHeight = CONTENT_HEIGHT - getTotalHeight(rows);
+  const totalStretch = sumValues(
+    rows.map(row => ROW_STYLES[row.styleName].marginStretch),
+  );
+  const stretchRatio =
+    spareHeight < totalStretch ? spareHeight / totalStretch : 1;
+  return rows.map(row => renderRow(row, stretchRatio)).join('');
 }

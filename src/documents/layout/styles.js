@@ -8,7 +8,7 @@ const PAGE_MARGIN = 36;
 export const CONTENT_WIDTH = 522;
 
 /** A4 less its margins is 770 pt; the rest is a reserve for estimation errors. */
-export const CONTENT_HEIGHT = 752;
+export const CONTENT_HEIGHT = 758;
 
 export const CELL_GAP = 8;
 
@@ -20,13 +20,16 @@ export const TEXT_STYLES = {
   bodyStrong: {size: 10, lineHeight: 13.5, isBold: true},
   small: {size: 9, lineHeight: 12},
   smallStrong: {size: 9, lineHeight: 12, isBold: true},
-  finePrint: {size: 8, lineHeight: 9.75},
+  finePrint: {size: 8, lineHeight: 10.5},
+  densePrint: {size: 8, lineHeight: 9},
   caption: {size: 8, lineHeight: 10.5, isMuted: true},
   captionStrong: {size: 8, lineHeight: 10.5, isBold: true},
 };
 
 const DEFAULT_ROW_STYLE = {
   marginTop: 0,
+  // The most that `marginTop` grows on a page with room to spare.
+  marginStretch: 0,
   paddingX: 0,
   paddingY: 0,
   borderTop: 0,
@@ -42,18 +45,27 @@ const BOX = {paddingX: 9, borderSide: 1.5};
 const ROW_STYLE_OVERRIDES = {
   plain: {},
   runningHead: {paddingY: 3, borderBottom: 1.5},
-  block: {marginTop: 7.5},
-  paragraph: {marginTop: 3.75},
-  signature: {marginTop: 10.5, alignItems: 'flex-end'},
-  section: {marginTop: 6, paddingY: 2.25, borderBottom: 0.75},
-  group: {marginTop: 15, alignItems: 'baseline'},
+  block: {marginTop: 4.5, marginStretch: 13.5},
+  paragraph: {marginTop: 3.75, marginStretch: 3.75},
+  denseParagraph: {marginTop: 1.5, marginStretch: 6},
+  writing: {marginTop: 3.75, marginStretch: 15},
+  signature: {marginTop: 6, marginStretch: 30, alignItems: 'flex-end'},
+  section: {
+    marginTop: 6,
+    marginStretch: 18,
+    paddingY: 2.25,
+    borderBottom: 0.75,
+  },
+  group: {marginTop: 15, marginStretch: 9, alignItems: 'baseline'},
   tableHead: {paddingY: 3.75, borderBottom: 1.5, alignItems: 'flex-end'},
   tableRow: {...HAIRLINE, paddingY: 3.75},
+  writingAnswer: {paddingY: 3.75, alignItems: 'flex-end'},
   answer: {...HAIRLINE, paddingY: 1.5},
   box: {
     ...BOX,
-    marginTop: 7.5,
-    paddingY: 5.25,
+    marginTop: 4.5,
+    marginStretch: 13.5,
+    paddingY: 4.5,
     borderTop: 1.5,
     borderBottom: 1.5,
     alignItems: 'center',
@@ -77,7 +89,6 @@ function buildTextRule([name, {size, lineHeight, isBold, isMuted}]) {
 
 function buildRowRule([name, style]) {
   return `.row.${name} {
-    margin-top: ${style.marginTop}pt;
     padding: ${style.paddingY}pt ${style.paddingX}pt;
     border: solid ${style.borderColor};
     border-width: ${style.borderTop}pt ${style.borderSide}pt ${style.borderBottom}pt;

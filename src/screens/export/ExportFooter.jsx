@@ -33,19 +33,14 @@ export default function ExportFooter({
 }) {
   const {t} = useTranslation('export');
   const isOnline = useIsOnline();
-  if (job.isPending) {
-    return (
-      <>
-        <ExportProgress progress={job.progress} />
-        <Button variant="secondary" label={t('cancel')} onPress={job.cancel} />
-      </>
-    );
-  }
   const error = blocker ? null : job.error;
   const isSplitAfterTimeout =
     error?.code === 'conversion_timeout' && partNumber;
   return (
     <>
+      {job.isPending && (
+        <ExportProgress progress={job.progress} onCancel={job.cancel} />
+      )}
       {blocker && <Notice {...blocker} />}
       {error && (
         <Notice
@@ -60,6 +55,7 @@ export default function ExportFooter({
       )}
       <Button
         {...describeAction({type, partNumber, error}, t)}
+        isBusy={job.isPending}
         disabled={!isOnline || Boolean(blocker)}
         onPress={onStart}
       />

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import AppText from '../../components/AppText';
-import {createStyles, useTheme} from '../../theme';
+import TextLink from '../../components/TextLink';
+import {createStyles} from '../../theme';
 
 // The share of the bar, in percent, at which loading starts and ends.
 const LOADING_START = 10;
@@ -22,38 +23,34 @@ function describeProgress({isConverting, loadedCount, totalCount}, t) {
   };
 }
 
-export default function ExportProgress({progress}) {
+export default function ExportProgress({progress, onCancel}) {
   const styles = useStyles();
-  const {colors} = useTheme();
   const {t} = useTranslation('export');
   const {label, percentage} = describeProgress(progress, t);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-live="polite"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.progress}>
-      <View style={styles.labelRow}>
-        <AppText variant="label" style={styles.label}>
-          {label}
-        </AppText>
-        <ActivityIndicator aria-hidden color={colors.primary} />
+    <View style={styles.row}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-live="polite"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percentage}
+        style={styles.progress}>
+        <AppText variant="label">{label}</AppText>
+        <View style={styles.track}>
+          <View style={[styles.bar, {width: `${percentage}%`}]} />
+        </View>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.bar, {width: `${percentage}%`}]} />
-      </View>
+      <TextLink label={t('cancel')} onPress={onCancel} />
     </View>
   );
 }
 
 const useStyles = createStyles(({colors, spacing, radii}) => ({
-  progress: {gap: spacing.sm, paddingBottom: spacing.xs},
-  labelRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  label: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  progress: {flex: 1, gap: spacing.sm},
   track: {borderRadius: radii.pill, backgroundColor: colors.surfaceMuted},
   bar: {height: 8, borderRadius: radii.pill, backgroundColor: colors.primary},
 }));

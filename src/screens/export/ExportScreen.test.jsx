@@ -173,6 +173,16 @@ describe('with responses in two classes', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a second tap leaves the running export alone', async () => {
+    platform.pdf.createPdf.mockReturnValueOnce(new Promise(() => {}));
+    await press('Preview PDF');
+    const progress = await screen.findByRole('progressbar', {
+      name: 'Making the PDF…',
+    });
+    await press('Preview PDF');
+    expect(progress).toHaveTextContent('Making the PDF…');
+  });
+
   test('cancelling during the conversion opens no preview and keeps no file', async () => {
     let finishConversion;
     platform.pdf.createPdf.mockReturnValueOnce(
