@@ -8,8 +8,7 @@ import ApiError from '../services/ApiError';
 import {prepareDocument} from '../services/documentService';
 import {getEvent} from '../services/eventService';
 import {downloadResponsesCsv} from '../services/exportService';
-import {saveExport} from '../store/exportsSlice';
-import {getEventDirectory} from '../utils/accountFiles';
+import {getExportDirectory, saveExport} from '../store/exportsSlice';
 import {invalidateEvent} from './queryKeys';
 import usePlatform from './usePlatform';
 
@@ -36,7 +35,7 @@ async function createPdfFile({eventId, request, platform, signal, ...options}) {
       throw Object.assign(error, {code: `conversion_${error.code}`});
     });
   // A directory of its own keeps the previous export until this one is whole.
-  const directory = `${getEventDirectory(eventId)}/${uuid.v4()}`;
+  const directory = `${getExportDirectory(eventId)}/${uuid.v4()}`;
   const path = await files.moveFile({
     path: temporaryPath,
     directory,
@@ -55,7 +54,7 @@ async function createPdfFile({eventId, request, platform, signal, ...options}) {
 
 async function shareCsvFile({eventId, platform: {files, share}, signal, t}) {
   const event = await getEvent(eventId, {signal});
-  const directory = `${getEventDirectory(eventId)}/csv`;
+  const directory = `${getExportDirectory(eventId)}/csv`;
   const name = buildFileName([t('export:csvFileName'), event.title]);
   const path = await downloadResponsesCsv(eventId, {
     files,

@@ -1,8 +1,13 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {getEventDirectory} from '../utils/accountFiles';
 import {eventRemoved, sessionEnded} from './actions';
 
 const initialState = {byEventId: {}};
 const NO_EXPORTS = {};
+
+function removeEventEntry(state, {payload: eventId}) {
+  delete state.byEventId[eventId];
+}
 
 /**
  * The last PDF of each document type of each event, as
@@ -16,14 +21,18 @@ export const exportsSlice = createSlice({
       state.byEventId[eventId] ??= {};
       state.byEventId[eventId][savedExport.type] = savedExport;
     },
+    exportsRemoved: removeEventEntry,
   },
   extraReducers: builder =>
     builder
       .addCase(sessionEnded, () => initialState)
-      .addCase(eventRemoved, (state, {payload: eventId}) => {
-        delete state.byEventId[eventId];
-      }),
+      .addCase(eventRemoved, removeEventEntry),
 });
+
+/** The `platform.files` directory of the event's PDFs and spreadsheet. */
+export function getExportDirectory(eventId) {
+  return `${getEventDirectory(eventId)}/exports`;
+}
 
 /** Returns the event's saved exports by document type. */
 export function selectSavedExports(state, eventId) {
@@ -38,5 +47,13 @@ export function saveExport(eventId, savedExport) {
     if (previous) {
       await platform.files.removeDirectory(previous.directory);
     }
+  };
+}
+
+/** Removes the event's exported PDFs and spreadsheet from the device. */
+export function removeSavedExports(eventId) {
+  return async (dispatch, getState, {platform}) => {
+    dispatch(exportsSlice.actions.exportsRemoved(eventId));
+    await platform.files.removeDirectory(getExportDirectory(eventId));
   };
 }
