@@ -196,6 +196,19 @@ test.describe('with extra questions', () => {
   });
 });
 
+test.describe('with long terms', () => {
+  const description = `${'I authorize the visit. '.repeat(200)}Last sentence.`;
+  test.use({eventOverrides: {description}});
+
+  test('“Read all” shows them whole before signing', async ({page, form}) => {
+    await form.fillUntilReview();
+
+    await page.getByRole('button', {name: 'Read all'}).tap();
+
+    await expect(form.view.getByText('Last sentence.')).toBeVisible();
+  });
+});
+
 test.describe('with only the required details', () => {
   test.use({
     eventOverrides: {
@@ -247,14 +260,26 @@ test('the page loads at most 20 KB of script and 40 KB in all, from its own orig
     const sizes = await Promise.all(
       selectedRequests.map(request => request.sizes()),
     );
-    return sizes.reduce((sum, size) => sum + size.responseBodySize, 0);
+    // A response from the cache reports a negative size.
+    return sizes.reduce(
+      (sum, size) => sum + Math.max(size.responseBodySize, 0),
+      0,
+    );
   };
   const scripts = requests.filter(
     request => request.resourceType() === 'script',
   );
   expect(scripts).toHaveLength(1);
-  expect(await sumBytes(scripts)).toBeLessThanOrEqual(20000);
-  expect(await sumBytes(requests)).toBeLessThanOrEqual(40000);
+  const scriptBytes = await sumBytes(scripts);
+  const totalBytes = await sumBytes(requests);
+  test
+    .info()
+    .annotations.push({
+      type: 'bytes',
+      description: `${scriptBytes} of script, ${totalBytes} in all`,
+    });
+  expect(scriptBytes).toBeLessThanOrEqual(20000);
+  expect(totalBytes).toBeLessThanOrEqual(40000);
   expect(
     new Set(requests.map(request => new URL(request.url()).origin)),
   ).toEqual(new Set([server.url]));

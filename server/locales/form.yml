@@ -165,8 +165,8 @@ form.decision.required:
   en: Choose one of the two answers
   pt-BR: Escolha uma das duas respostas
 form.decision.decline_note:
-  en: Sign in the next step, so that the organizer knows your decision.
-  pt-BR: Assine na próxima etapa para que quem organiza saiba da sua decisão.
+  en: This answer also needs your signature, so that the organizer knows it came from you.
+  pt-BR: Esta resposta também precisa da sua assinatura, para confirmar que a decisão é sua.
 form.decision.transport_required:
   en: Choose the transport
   pt-BR: Escolha o transporte

@@ -44,9 +44,12 @@ privacy.retention.responses:
 privacy.retention.void:
   en: A corrected or voided answer stays, marked as void, until the organizer erases it.
   pt-BR: Uma resposta corrigida ou anulada continua guardada, marcada como anulada, até quem organiza apagá-la.
+privacy.retention.erasure:
+  en: Deleted data is out of reach at once, and gone from the server’s database file within a day.
+  pt-BR: Dados excluídos ficam inacessíveis na hora e somem do banco de dados do servidor em até um dia.
 privacy.retention.uploads:
-  en: A signature whose form was not completed is erased after an hour.
-  pt-BR: A assinatura de um formulário que não foi concluído é apagada depois de uma hora.
+  en: A signature whose form was not completed is deleted after an hour.
+  pt-BR: A assinatura de um formulário que não foi concluído é excluída depois de uma hora.
 privacy.retention.backups:
   en: This server makes a daily backup and keeps it for %{days} days. Deleted data remains in the backups for that long.
   pt-BR: Este servidor faz uma cópia de segurança por dia e a guarda por %{days} dias. Dados excluídos continuam nessas cópias durante esse prazo.

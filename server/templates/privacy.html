@@ -41,6 +41,7 @@
         <li>{{ page.translate("privacy.retention.responses") }}</li>
         <li>{{ page.translate("privacy.retention.void") }}</li>
         <li>{{ page.translate("privacy.retention.uploads") }}</li>
+        <li>{{ page.translate("privacy.retention.erasure") }}</li>
         {%- match backup_retention_days %}
         {%- when Some(1) %}
         <li>{{ page.translate("privacy.retention.backups_one_day") }}</li>

@@ -59,10 +59,6 @@
 .facts > .hash {
   display: block;
 
-  & dt {
-    max-width: none;
-  }
-
   & dd {
     font-family: ui-monospace, monospace;
     font-size: var(--font-caption);

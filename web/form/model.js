@@ -120,6 +120,7 @@ export function buildModel(state) {
     canForget: !isSessionEmpty(session) && !state.isConfirmingForget,
     hasUnsentDraft: isDraftStarted(draft) && !draft.pendingSubmission,
     failureMessage: failure && describeFailure(failure, messages),
+    hasResendFailure: Boolean(failure && draft?.pendingSubmission),
     startLabel: getStartLabel(state),
     submitLabel: getSubmitLabel(state),
     resendLabel: state.isSubmitting ? messages.submitting : messages.resend,

@@ -12,8 +12,8 @@ import {
 export function createSignaturePad(canvas, onChange) {
   const pad = new SignaturePad(canvas, {
     minDistance: MIN_POINT_DISTANCE,
-    minWidth: 0.9,
-    maxWidth: 2.2,
+    minWidth: 0.8,
+    maxWidth: 1.8,
     penColor: SIGNATURE_INK_COLOR,
   });
 

@@ -4,7 +4,7 @@
   justify-content: center;
   width: 100%;
   min-height: 52px;
-  padding: 8px 12px;
+  padding: 8px;
   border: 1px solid transparent;
   border-radius: var(--radius-button);
   background: var(--primary);

@@ -112,18 +112,17 @@
 
   & > div {
     display: flex;
-    justify-content: space-between;
+    flex-wrap: wrap;
     padding: 6px 0;
   }
 
   & dt {
-    flex: none;
-    max-width: 45%;
     margin-right: 16px;
     color: var(--text-secondary);
   }
 
   & dd {
+    flex: 1 1 7rem;
     font-weight: 600;
     text-align: right;
   }

@@ -18,6 +18,7 @@ use crate::state::AppState;
 use crate::text::EventCode;
 
 const LONG_TITLE_CHARACTERS: usize = 40;
+const LONG_TERMS_CHARACTERS: usize = 160;
 const MAX_CLASS_CHIP_COUNT: usize = 9;
 const MAX_CLASS_CHIP_CHARACTERS: usize = 8;
 
@@ -137,6 +138,10 @@ impl EventPage {
 
     fn has_long_title(&self) -> bool {
         self.event.terms.title.chars().count() > LONG_TITLE_CHARACTERS
+    }
+
+    fn has_long_terms(&self) -> bool {
+        self.event.terms.description.chars().count() > LONG_TERMS_CHARACTERS
     }
 
     /// Whether the classes fit as chips, which take one tap where a drop-down takes two or three.

@@ -37,8 +37,8 @@
 </div>
 {%- endmacro %}
 
-{% macro failure_notice() -%}
-<div role="alert" data-if="failureMessage" hidden>
+{% macro failure_notice(condition) -%}
+<div role="alert" data-if="{{ condition }}" hidden>
   <p class="notice tone-danger">{{ ui::icon("warning") }}<span data-text="%{failureMessage}"></span></p>
 </div>
 {%- endmacro %}

@@ -34,7 +34,7 @@
         <button type="button" class="link-button" data-action="submitForm" data-needs-connection data-text="%{resendLabel}"></button>
       </div>
     </div>
-    <div data-if="isUnconfirmed" hidden>{{ form::failure_notice() }}</div>
+    {{ form::failure_notice("hasResendFailure") }}
 
     <section class="stack" data-if="hasReceipts" hidden>
       <h2 class="section-title">{{ page.translate("form.receipts.title") }}</h2>

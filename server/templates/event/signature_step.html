@@ -1,7 +1,7 @@
 <form class="screen" data-view="signature" data-action="submitForm" method="post" novalidate hidden>
   {{ form::step_header(3, "form.signature.title") }}
   <div class="container screen-body">
-    <div class="card row">
+    <div class="card row decision-summary">
       <span class="decision-icon is-authorized" data-if="isAuthorized">{{ ui::icon("check") }}</span>
       <span class="decision-icon is-declined" data-if="isDeclined">{{ ui::icon("close") }}</span>
       <div class="row-main">
@@ -14,7 +14,7 @@
     <section class="card">
       <div class="card-header">
         <h2 class="card-title">{{ self.translate_for_kind("terms") }}</h2>
-        {%- if !event.terms.description.is_empty() %}
+        {%- if self.has_long_terms() %}
         <button type="button" class="link-button" data-action="toggleTerms">
           <span data-unless="isTermsExpanded">{{ page.translate("form.signature.read_all") }}</span>
           <span data-if="isTermsExpanded" hidden>{{ page.translate("form.signature.read_less") }}</span>
@@ -22,9 +22,11 @@
         {%- endif %}
       </div>
       <p class="terms-schedule">{{ self.build_schedule() }}</p>
-      {%- if !event.terms.description.is_empty() %}
+      {%- if self.has_long_terms() %}
       <p class="secondary-text terms-excerpt" data-unless="isTermsExpanded">{{ event.terms.description|truncate(400) }}</p>
       <p class="secondary-text multiline" data-if="isTermsExpanded" hidden>{{ event.terms.description }}</p>
+      {%- else %}
+      <p class="secondary-text multiline">{{ event.terms.description }}</p>
       {%- endif %}
     </section>
 
@@ -55,7 +57,7 @@
 
   <div class="screen-footer">
     <div class="container stack">
-      {{ form::failure_notice() }}
+      {{ form::failure_notice("failureMessage") }}
       <button class="button" data-needs-connection><span class="spinner" data-if="isSubmitting" hidden></span><span data-text="%{submitLabel}"></span></button>
     </div>
   </div>

@@ -42,13 +42,14 @@
   display: block;
   background: var(--surface-muted);
 
-  /* The fixed height keeps the text below in place while the image loads. */
+  /* A tall invitation is cropped to its top; a wide one is shown whole. */
   & img {
     display: block;
     width: 100%;
-    height: 190px;
+    min-height: 96px;
+    max-height: 240px;
     object-fit: cover;
-    object-position: center 20%;
+    object-position: top;
   }
 
   &:focus-visible {

@@ -87,6 +87,10 @@ button.signature-sheet:active {
   }
 }
 
+.pad-screen .columns {
+  grid-template-columns: repeat(auto-fit, minmax(128px, 1fr));
+}
+
 .pad-instruction {
   margin-bottom: 12px;
   font-weight: 600;

@@ -54,7 +54,7 @@ html {
 
 .decision-options {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr));
   gap: 12px;
 }
 
@@ -117,6 +117,15 @@ html {
 
   & .icon {
     stroke-width: 2.4;
+  }
+}
+
+.decision-summary {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+
+  & .row-main {
+    flex-basis: 6rem;
   }
 }
 
