@@ -1,7 +1,10 @@
 // Derives the values that the templates' data-if, data-unless and data-text
 // attributes refer to.
 import {createFormValues, getGivenName} from '../../src/utils/submission';
-import {hasUnreviewedChanges, listChangedDetails} from './changes';
+import {
+  hasUnreviewedChanges,
+  listChangedDetails,
+} from '../../src/utils/eventChanges';
 import {interpolate} from './dom';
 import {getActiveDraft, isSessionEmpty} from './session';
 import {getSelectedReceipt} from './state';

@@ -2,7 +2,7 @@ import {
   validateDecisionStep,
   validateIdentityStep,
 } from '../../src/utils/submission';
-import {hasUnreviewedChanges} from './changes';
+import {hasUnreviewedChanges} from '../../src/utils/eventChanges';
 import {ROOT_VIEW} from './navigation';
 import {getActiveDraft, loadSession} from './session';
 

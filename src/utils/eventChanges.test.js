@@ -1,4 +1,4 @@
-import {listChangedDetails} from './changes';
+import {listChangedDetails} from './eventChanges';
 
 const event = {
   date: '2027-05-14',
