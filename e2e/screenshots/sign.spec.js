@@ -114,3 +114,23 @@ test('declined waiver', async ({page, openApp, organizer, form, capture}) => {
   await form.press('back');
   await capture('sign-tab-long-title');
 });
+
+test('paper answer', async ({page, openApp, organizer, form, capture, t}) => {
+  const event = await organizer.publishEvent();
+  const name = 'Ana Clara de Souza';
+  await organizer.request('PUT', `/events/${event.id}/roster`, {
+    entries: [{participantName: name, className: '4A'}],
+  });
+  await openApp({organizer});
+  await page.getByText(event.title).click();
+  await form.press('events:detail.responses');
+  await page.getByRole('tab', {name: t('responses:tabs.waiting')}).tap();
+  await page.getByLabel(t('responses:waiting.recordPaperFor', {name})).tap();
+  await capture('sign-paper');
+  await form.press('sign:permission.yes.status', 'radio');
+  await form.getField('sign:paper.guardianName').fill('Paulo Souza');
+  await form.press('sign:paper.submit');
+  await capture('sign-paper-errors');
+  await form.press('back');
+  await capture('sign-paper-discard');
+});
