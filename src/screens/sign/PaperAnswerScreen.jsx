@@ -1,4 +1,4 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +6,6 @@ import {Keyboard} from 'react-native';
 import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
 import uuid from 'react-native-uuid';
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
@@ -18,6 +17,7 @@ import {useRecordPaperAnswer} from '../../hooks/usePaperAnswer';
 import {useParticipants} from '../../hooks/useParticipants';
 import {showToast} from '../../utils/toast';
 import DecisionFields from './DecisionFields';
+import DiscardDialog from './DiscardDialog';
 import IdentityFields from './IdentityFields';
 import {getSubmitErrorMessage} from './messages';
 import {
@@ -25,35 +25,6 @@ import {
   createPaperValues,
   validatePaperAnswer,
 } from './paperAnswer';
-
-/** Asks before the screen is left while `hasInput`. */
-function DiscardDialog({hasInput}) {
-  const {t} = useTranslation('sign');
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  const confirmedAction = useRef(null);
-  usePreventRemove(hasInput, ({data}) => setBlockedAction(data.action));
-  return (
-    <Dialog
-      isOpen={blockedAction !== null}
-      title={t('paper.discardTitle')}
-      message={t('paper.discardMessage')}
-      cancelLabel={t('paper.keepEditing')}
-      action={{
-        variant: 'danger',
-        label: t('paper.discard'),
-        onPress: () => {
-          confirmedAction.current = blockedAction;
-          setBlockedAction(null);
-        },
-      }}
-      onClose={() => setBlockedAction(null)}
-      onClosed={() =>
-        confirmedAction.current && navigation.dispatch(confirmedAction.current)
-      }
-    />
-  );
-}
 
 function PaperAnswerForm({event, initialRosterEntry}) {
   const {t} = useTranslation('sign');

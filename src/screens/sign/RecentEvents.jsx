@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import {useDispatch, useSelector} from 'react-redux';
 import Avatar from '../../components/Avatar';
@@ -17,6 +18,7 @@ import {formatDate} from '../../utils/dates';
 import ForgetDialog from './ForgetDialog';
 import TitleLink from './TitleLink';
 
+const MIN_WIDTH_FOR_AVATAR = 360;
 const STATUS_TONES = {unfinished: 'warning', signed: 'success'};
 
 function selectStatus(state, code) {
@@ -28,10 +30,12 @@ function selectStatus(state, code) {
 
 function RecentEventRow({event: {code, title, date}, onOpen}) {
   const {t} = useTranslation('sign');
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   const status = useSelector(state => selectStatus(state, code));
   return (
     <ListRow
-      leading={<Avatar text={date.slice(-2)} />}
+      leading={isWide && <Avatar text={date.slice(-2)} />}
       title={title}
       subtitle={`${code} · ${formatDate(date, 'dayAndMonth', t)}`}
       trailing={
