@@ -50,45 +50,12 @@ const GRADE_HEADERS: [&str; 7] = [
     "grade",
     "year",
 ];
-/// First words of lines that describe the list. None is a given name.
-const TITLE_WORDS: [&str; 36] = [
-    "lista",
-    "listagem",
-    "relacao",
-    "relatorio",
-    "chamada",
-    "diario",
-    "escola",
-    "colegio",
-    "emef",
-    "emei",
-    "instituto",
-    "secretaria",
-    "prefeitura",
-    "professor",
-    "professora",
-    "prof",
-    "profa",
-    "passeio",
-    "excursao",
-    "alunos",
-    "alunas",
-    "meninos",
-    "meninas",
-    "ano",
-    "turno",
-    "data",
-    "total",
-    "pagina",
-    "list",
-    "roster",
-    "report",
-    "school",
-    "teacher",
-    "class",
-    "students",
-    "page",
-];
+/// Words that no name contains, separated by spaces.
+const TITLE_WORDS: &str = "lista listagem relacao relatorio chamada escola colegio emef emei \
+    secretaria prefeitura passeio excursao alunos alunas list roster report school students";
+/// Words that no name starts with, separated by spaces.
+const TITLE_FIRST_WORDS: &str = "diario instituto professor professora prof profa meninos meninas \
+    ano turno data total pagina emitido exportado gerado teacher class page exported generated";
 
 /// The column indexes that a header row declares.
 pub struct Header {
@@ -138,10 +105,28 @@ fn is_identifier_label(label: &str) -> bool {
 
 /// Whether `text` describes the list, as "Lista de chamada" and "Professora: Helena" do.
 pub fn is_title(text: &str) -> bool {
-    let normalized =
-        normalize_text(text.trim_start_matches(|character: char| !character.is_alphanumeric()));
-    let first_word = normalized
+    let normalized = normalize_text(text);
+    let words: Vec<&str> = normalized
         .split(|character: char| !character.is_alphanumeric())
-        .next();
-    first_word.is_some_and(|word| TITLE_WORDS.contains(&word)) || text.starts_with("sep=")
+        .filter(|word| !word.is_empty())
+        .collect();
+    let starts_with_label = text
+        .split(' ')
+        .next()
+        .is_some_and(|word| word.ends_with(':'));
+    let is_listed = |list: &str, word: &&str| list.split(' ').any(|item| item == *word);
+    starts_with_label
+        || words
+            .first()
+            .is_some_and(|word| is_listed(TITLE_FIRST_WORDS, word))
+        || words.iter().any(|word| is_listed(TITLE_WORDS, word))
+}
+
+/// Whether `row` is a spreadsheet's delimiter hint, a code fence, or a header whose name column
+/// has an unknown label.
+pub fn is_table_markup(row: &Row) -> bool {
+    let is_class_label = |cell: &str| CLASS_WORDS.contains(&normalize_text(cell).as_str());
+    row.text.starts_with("sep=")
+        || row.text.starts_with("```")
+        || row.iter_filled_cells().any(is_class_label)
 }

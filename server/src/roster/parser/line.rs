@@ -3,7 +3,7 @@
 use std::collections::HashSet;
 
 use super::classes::ClassCatalog;
-use super::header::{Header, is_title, parse_header};
+use super::header::{Header, is_table_markup, is_title, parse_header};
 use super::name_cell::{
     NameCell, find_trailing_class, is_list_marker, parse_name_cell, trim_class,
 };
@@ -23,6 +23,8 @@ pub struct LineReader<'a> {
     classes: &'a ClassCatalog<'a>,
     /// Columns with a number that is not one of the event's classes, such as roll numbers.
     numbering_columns: HashSet<usize>,
+    /// Columns in which consecutive rows say "Aluno": a role, not a header.
+    role_columns: HashSet<usize>,
 }
 
 impl<'a> LineReader<'a> {
@@ -33,14 +35,27 @@ impl<'a> LineReader<'a> {
             .filter(|(_, cell)| is_number(cell) && classes.find_event_class(cell).is_none())
             .map(|(column, _)| column)
             .collect();
+        let role_columns = rows
+            .windows(2)
+            .filter(|pair| pair[0].text != pair[1].text)
+            .filter_map(|pair| {
+                let column = parse_header(&pair[0])?.name_column;
+                (pair[0].get_cell(Some(column)) == pair[1].get_cell(Some(column))).then_some(column)
+            })
+            .collect();
         Self {
             classes,
             numbering_columns,
+            role_columns,
         }
     }
 
+    pub fn read_header(&self, row: &Row) -> Option<Header> {
+        parse_header(row).filter(|header| !self.role_columns.contains(&header.name_column))
+    }
+
     pub fn read_line(&self, row: &Row, header: Option<&Header>) -> Line {
-        if let Some(header) = parse_header(row) {
+        if let Some(header) = self.read_header(row) {
             return Line::Header(header);
         }
         let text = row.iter_filled_cells().collect::<Vec<_>>().join(" ");
@@ -48,6 +63,9 @@ impl<'a> LineReader<'a> {
             return Line::Title {
                 class_name: Some(trim_class(&text).to_owned()),
             };
+        }
+        if is_table_markup(row) {
+            return self.read_title(row);
         }
         let entry = match header {
             Some(header) => self.read_declared_columns(row, header),
@@ -109,7 +127,10 @@ impl<'a> LineReader<'a> {
             .cells
             .iter()
             .enumerate()
-            .filter(|(column, cell)| Some(*column) != class_column && !self.classes.is_class(cell))
+            .filter(|(column, _)| {
+                Some(*column) != class_column && !self.role_columns.contains(column)
+            })
+            .filter(|(_, cell)| !self.classes.is_class(cell))
             .filter_map(|(_, cell)| {
                 parse_name_cell(&reorder_inverted_name(cell, self.classes), self.classes)
             })

@@ -74,7 +74,7 @@ pub fn parse_roster(text: &str, event_classes: &[String]) -> Result<RosterPrevie
     let title_row_count = rows
         .iter()
         .take(MAX_TITLE_ROW_COUNT + 1)
-        .position(|row| parse_header(row).is_some())
+        .position(|row| reader.read_header(row).is_some())
         .unwrap_or(0);
 
     let mut builder = PreviewBuilder::default();

@@ -127,14 +127,15 @@ pub fn is_list_marker(text: &str) -> bool {
 
 /// Removes bullets, check boxes, emoji and numbering such as "1.", "01 -", "a)" and "Nº 3".
 fn strip_list_marker(text: &str) -> &str {
-    const LETTER_MARKERS: [&str; 6] = ["[x]", "(x)", "[X]", "(X)", "Nº", "nº"];
+    const LETTER_MARKERS: [&str; 11] = [
+        "[x]", "(x)", "[X]", "(X)", "Nº", "nº", "N°", "n°", "Nome:", "Aluno:", "Aluna:",
+    ];
     let text = LETTER_MARKERS
         .iter()
         .find_map(|marker| text.strip_prefix(marker))
         .unwrap_or(text);
     let text = match text.as_bytes() {
         [letter, b')', ..] if letter.is_ascii_alphabetic() => &text[2..],
-        [b'N' | b'n', 0xC2, 0xB0, ..] => &text["N°".len()..],
         _ => text,
     };
     text.trim_start_matches(|character: char| {

@@ -180,6 +180,37 @@ fn skips_titles_and_totals_without_a_header() {
 }
 
 #[test]
+fn skips_what_an_export_puts_above_a_table_without_a_header() {
+    for first_line in [
+        "sep=;",
+        "```csv",
+        "Attendance report",
+        "Exported;2027-05-03",
+        "Fonte: SED",
+        "Nº;Matriculados;Turma",
+    ] {
+        assert_entries(
+            &format!("{first_line}\nAna Souza;4A\nJoão Lima;5B"),
+            &TWO_NAMES_WITH_CLASSES,
+        );
+    }
+}
+
+#[test]
+fn a_role_column_does_not_make_every_row_a_header() {
+    assert_entries(
+        "Ana Souza;Aluno;4A\nJoão Lima;Aluno;5B",
+        &TWO_NAMES_WITH_CLASSES,
+    );
+    assert_entries("Perfil;Nome\nAluno;Ana Souza\nAluno;João Lima", &TWO_NAMES);
+}
+
+#[test]
+fn strips_a_label_before_each_name() {
+    assert_entries("Aluna: Ana Souza\nAluno: João Lima", &TWO_NAMES);
+}
+
+#[test]
 fn applies_a_class_heading_to_the_names_below_it() {
     for (first, second) in [
         ("4A", "5B"),
