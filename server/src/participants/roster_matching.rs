@@ -118,12 +118,10 @@ impl RosterMatches {
         let suggest = |participant: &MatchCandidate| {
             let mut suggestions = Vec::new();
             for identity in participant.identities {
-                suggestions.extend(name_index.find_similar(&identity.name).into_iter().filter(
-                    |&index| {
-                        classes.may_share_class(identity, &entries[index])
-                            || identity.name == entries[index].name
-                    },
-                ));
+                suggestions.extend(name_index.find_similar(&identity.name, |index| {
+                    classes.may_share_class(identity, &entries[index])
+                        || identity.name == entries[index].name
+                }));
             }
             suggestions.sort_unstable_by_key(|&index| (self.is_answered[index], index));
             suggestions.dedup();

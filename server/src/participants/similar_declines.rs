@@ -34,15 +34,10 @@ pub fn find_similar_declines(
     for authorized_index in authorized_indexes {
         let mut similar_indexes = Vec::new();
         for identity in &groups[authorized_index].identities {
-            let similar_declines = name_index
-                .find_similar(&identity.name)
-                .into_iter()
-                .map(|index| declines[index]);
-            similar_indexes.extend(
-                similar_declines
-                    .filter(|(_, declined)| classes.may_share_class(identity, declined))
-                    .map(|(index, _)| index),
-            );
+            let may_share_class =
+                |index: usize| classes.may_share_class(identity, declines[index].1);
+            let similar_declines = name_index.find_similar(&identity.name, may_share_class);
+            similar_indexes.extend(similar_declines.into_iter().map(|index| declines[index].0));
         }
         similar_indexes.sort_unstable();
         similar_indexes.dedup();

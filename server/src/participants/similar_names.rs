@@ -27,6 +27,9 @@ impl<'a> Name<'a> {
     }
 
     fn is_short_form_of(&self, other: &Name) -> bool {
+        if self.surnames.len() > other.surnames.len() {
+            return false;
+        }
         let mut unmatched: Vec<&str> = other.surnames.iter().map(String::as_str).collect();
         // Initials go last, so that they do not take the word that a full surname needs.
         let initials = self.surnames.iter().filter(|word| is_initial(word));
@@ -73,7 +76,12 @@ fn is_similar_word(word: &str, candidate: &str) -> bool {
     if is_initial(word) {
         return candidate.starts_with(word);
     }
-    (allows_typo(word) || allows_typo(candidate)) && strsim::osa_distance(word, candidate) <= 1
+    // One edit changes at most one end of a word. This spares most distance computations.
+    let shares_an_end = word.chars().next() == candidate.chars().next()
+        || word.chars().next_back() == candidate.chars().next_back();
+    shares_an_end
+        && (allows_typo(word) || allows_typo(candidate))
+        && strsim::osa_distance(word, candidate) <= 1
 }
 
 /// Returns `word` and each deletion of one letter. Words one edit apart share one of these keys.
@@ -95,6 +103,13 @@ fn count_postings(postings: &Postings, keys: &[String]) -> usize {
         .filter_map(|key| postings.get(key))
         .map(Vec::len)
         .sum()
+}
+
+/// The keys of one surname mostly have equal lists, of which one is enough.
+fn iter_postings(postings: &Postings, keys: &[String]) -> impl Iterator<Item = usize> {
+    let mut lists: Vec<&Vec<usize>> = keys.iter().filter_map(|key| postings.get(key)).collect();
+    lists.dedup();
+    lists.into_iter().flatten().copied()
 }
 
 /// The indexed names that share one given name.
@@ -144,8 +159,13 @@ impl<'a> SimilarNameIndex<'a> {
         Self { names, groups }
     }
 
-    /// Returns the ascending indexes of the names that equal or nearly match `normalized_name`.
-    pub fn find_similar(&self, normalized_name: &str) -> Vec<usize> {
+    /// Returns the ascending indexes, among those that satisfy `is_eligible`, of the names that
+    /// equal or nearly match `normalized_name`.
+    pub fn find_similar(
+        &self,
+        normalized_name: &str,
+        is_eligible: impl Fn(usize) -> bool,
+    ) -> Vec<usize> {
         let name = Name::parse(normalized_name);
         let Some(group) = self.groups.get(name.given_name) else {
             return Vec::new();
@@ -157,28 +177,20 @@ impl<'a> SimilarNameIndex<'a> {
             .iter()
             .min_by_key(|keys| count_postings(&group.by_any_surname, keys))
         {
-            Some(keys) => keys
-                .iter()
-                .filter_map(|key| group.by_any_surname.get(key))
-                .flatten()
-                .copied()
-                .collect(),
+            Some(keys) => iter_postings(&group.by_any_surname, keys).collect(),
             None => group.members.clone(),
         };
         // A shorter form has its own rarest surname among those of `name`, or has no surname.
-        candidates.extend(
-            surname_keys
-                .iter()
-                .flatten()
-                .filter_map(|key| group.by_rarest_surname.get(key))
-                .flatten(),
-        );
+        for keys in &surname_keys {
+            candidates.extend(iter_postings(&group.by_rarest_surname, keys));
+        }
         candidates.extend(&group.members_without_surname);
 
-        candidates.sort_unstable();
+        candidates.sort();
         candidates.dedup();
         candidates.retain(|&index| {
-            name.is_short_form_of(&self.names[index]) || self.names[index].is_short_form_of(&name)
+            let other = &self.names[index];
+            is_eligible(index) && (name.is_short_form_of(other) || other.is_short_form_of(&name))
         });
         candidates
     }
@@ -200,8 +212,8 @@ mod tests {
     /// Also asserts that the result is the same in both directions.
     fn is_near_match(left: &str, right: &str) -> bool {
         let (left, right) = (normalize_text(left), normalize_text(right));
-        let forward = SimilarNameIndex::new([left.as_str()]).find_similar(&right);
-        let backward = SimilarNameIndex::new([right.as_str()]).find_similar(&left);
+        let forward = SimilarNameIndex::new([left.as_str()]).find_similar(&right, |_| true);
+        let backward = SimilarNameIndex::new([right.as_str()]).find_similar(&left, |_| true);
         assert_eq!(forward, backward);
         !forward.is_empty()
     }
@@ -260,7 +272,7 @@ mod tests {
                     name.given_name == query.given_name && (name.is_short_form_of(&query) || query.is_short_form_of(&name))
                 })
                 .collect();
-            prop_assert_eq!(index.find_similar(&names[0]), expected);
+            prop_assert_eq!(index.find_similar(&names[0], |_| true), expected);
         }
     }
 }
