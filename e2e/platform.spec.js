@@ -17,6 +17,17 @@ async function openAnsweredEvent({page, server, organizer}) {
   return event;
 }
 
+/** Also waits for the refresh that follows the socket's `ready` message. */
+async function openConnectedEvent({page, server, organizer}) {
+  const [event] = await Promise.all([
+    openAnsweredEvent({page, server, organizer}),
+    page.waitForResponse(
+      response => response.request().resourceType() === 'fetch',
+    ),
+  ]);
+  return event;
+}
+
 test('the home page opens an event by its code as typed', async ({
   page,
   server,
@@ -52,9 +63,7 @@ test('a new response appears without a reload', async ({
   server,
   organizer,
 }) => {
-  const event = await openAnsweredEvent({page, server, organizer});
-  // The first refresh follows the socket's `ready`; the next needs a message.
-  await page.waitForResponse(page.url());
+  const event = await openConnectedEvent({page, server, organizer});
   await server.sign(event, {participantName: 'Davi Gonçalves'});
   await expect(getRowLinks(page).first()).toHaveText('Davi Gonçalves');
   await expect(page.getByText('3 answered')).toBeVisible();
@@ -65,8 +74,7 @@ test('an open page leaves for sign-in when its session ends', async ({
   server,
   organizer,
 }) => {
-  await openAnsweredEvent({page, server, organizer});
-  await page.waitForResponse(page.url());
+  await openConnectedEvent({page, server, organizer});
   await organizer.request('POST', '/auth/sign-out');
   await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();
 });

@@ -1,4 +1,5 @@
 // Entry of the web platform. Every page also works without it.
+import {restrictCodeToDigits} from './account/codeCells';
 import {enableCopyButtons} from './account/copyButtons';
 import {enableInstantFilters} from './account/instantFilters';
 import {enableLiveUpdates} from './account/liveUpdates';
@@ -9,3 +10,4 @@ enableCopyButtons();
 enableInstantFilters();
 enableLiveUpdates();
 preventDoubleSubmits();
+restrictCodeToDigits();

@@ -26,7 +26,7 @@ platformTest('signed out', async ({page, server, captureBoth}) => {
   await submitField(page, 'email', 'helena@escola');
   await captureBoth('invalid-email');
   await submitField(page, 'email', 'helena@escola.example');
-  await submitField(page, 'code', '0042');
+  await submitField(page, 'code', '004 217');
   await captureBoth('wrong-code');
   await page.goto(`${server.url}/account/sign-in?error=unverified_email`);
   await captureBoth('social-login-failed');

@@ -54,8 +54,8 @@ account.sign_in.provider:
   en: "Continue with %{name}"
   pt-BR: "Continuar com %{name}"
 account.sign_in.family:
-  en: "Only here to sign? Enter the event code"
-  pt-BR: "Só quer assinar? Digite o código do evento"
+  en: "I only want to sign a form"
+  pt-BR: "Só quero assinar um formulário"
 account.sign_in.social.denied:
   en: "The sign-in was cancelled. Try again, or use your e-mail."
   pt-BR: "O acesso foi cancelado. Tente de novo ou use o seu e-mail."

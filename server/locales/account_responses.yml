@@ -46,7 +46,7 @@ account.filter.answer:
   pt-BR: "Todas as respostas"
 account.filter.transport:
   en: "All transport"
-  pt-BR: "Todo transporte"
+  pt-BR: "Qualquer transporte"
 account.filter.class:
   en: "All classes"
   pt-BR: "Todas as turmas"

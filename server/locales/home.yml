@@ -12,14 +12,17 @@ home.family.title:
   en: "Here to sign?"
   pt-BR: "Veio assinar?"
 home.family.message:
-  en: "Type the 6-character code from the invitation, or paste its link."
-  pt-BR: "Digite o código de 6 caracteres do convite ou cole o link."
+  en: "Type the invitation’s code, or paste its link."
+  pt-BR: "Digite o código do convite ou cole o link."
 home.family.code:
   en: "Event code or link"
   pt-BR: "Código ou link do evento"
 home.family.open:
   en: "Open event"
   pt-BR: "Abrir evento"
+home.family.privacy:
+  en: "Other families never see your answer."
+  pt-BR: "As outras famílias não veem a sua resposta."
 home.organizer.title:
   en: "Organizing an event?"
   pt-BR: "Está organizando um evento?"

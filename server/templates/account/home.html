@@ -51,6 +51,7 @@
       </div>
       <button class="button">{{ page.translate("home.family.open") }}</button>
     </form>
+    <p class="notice">{{ ui::icon("lock") }}{{ page.translate("home.family.privacy") }}</p>
   </section>
   <section class="card stack">
     <div>

@@ -44,7 +44,9 @@
       <h2 class="panel-title">{{ page.translate_with("account.response.terms", "version", response.terms_version) }}</h2>
       <dl class="answers answers-columns">
         <div><dt>{{ page.get_kind_label(terms.kind) }}</dt><dd>{{ terms.title }}</dd></div>
-        <div><dt>{{ page.translate("account.event.summary") }}</dt><dd>{{ page.format_date(terms.date) }}, {{ page.format_times(terms) }}</dd><dd>{{ terms.location }}</dd></div>
+        <div><dt>{{ page.translate("form.location") }}</dt><dd>{{ terms.location }}</dd></div>
+        <div><dt>{{ page.translate("form.date") }}</dt><dd>{{ page.format_date(terms.date) }}</dd></div>
+        <div><dt>{{ page.translate("form.time") }}</dt><dd>{{ page.format_times(terms) }}</dd></div>
       </dl>
       {%- if !terms.description.is_empty() %}<p class="multiline">{{ terms.description }}</p>{% endif %}
     </section>

@@ -18,7 +18,10 @@
   <input type="hidden" name="next" value="{{ input.next }}">
   <div>
     <label class="field-label" for="code">{{ page.translate("account.code.label") }}</label>
-    <input class="input input-code" id="code" name="code" value="{{ input.code }}" required inputmode="numeric" autocomplete="one-time-code"{% if error.is_none() %} autofocus{% endif %}{{ parts::error_attributes(error) }}>
+    <div class="code-cells">
+      <input id="code" name="code" value="{{ input.code }}" required inputmode="numeric" autocomplete="one-time-code"{% if error.is_none() %} autofocus{% endif %}{{ parts::error_attributes(error) }}>
+      {% for _ in 0..6 %}<span></span>{% endfor %}
+    </div>
     {{ parts::field_error(error) }}
   </div>
   <button class="button">{{ page.translate("account.sign_in.title") }}</button>

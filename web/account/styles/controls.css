@@ -173,6 +173,15 @@ html:not(.has-script) [data-copy] {
 }
 
 @media (max-width: 23rem) {
+  .tabs {
+    gap: 4px;
+
+    & .chip {
+      padding: 6px 4px;
+      font-size: 0.75rem;
+    }
+  }
+
   .tab-count {
     display: none;
   }

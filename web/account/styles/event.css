@@ -74,6 +74,7 @@
 
   & .button {
     margin-top: 12px;
+    white-space: nowrap;
   }
 }
 
@@ -143,5 +144,33 @@
   & img {
     display: block;
     width: 100%;
+  }
+}
+
+@media (max-width: 23rem) {
+  .counts {
+    & dl {
+      display: grid;
+      justify-content: stretch;
+      gap: 2px;
+    }
+
+    & dl > div {
+      flex-direction: row;
+      align-items: center;
+      justify-content: space-between;
+    }
+
+    & dt {
+      font-size: 0.9375rem;
+    }
+
+    & dd {
+      font-size: 1.5rem;
+    }
+  }
+
+  .share .button .icon {
+    display: none;
   }
 }

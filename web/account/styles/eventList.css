@@ -24,9 +24,10 @@
 }
 
 .event-card-heading {
-  display: flex;
-  align-items: flex-start;
-  gap: 12px;
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr) auto;
+  align-items: start;
+  gap: 6px 12px;
 }
 
 .date-tile {
@@ -91,4 +92,18 @@
   gap: 8px 12px;
   margin-top: auto;
   font-size: 0.9375rem;
+}
+
+@media (max-width: 23rem) {
+  .event-card-heading {
+    grid-template-columns: auto minmax(0, 1fr);
+
+    & .date-tile {
+      grid-row: span 2;
+    }
+
+    & .badge {
+      justify-self: start;
+    }
+  }
 }

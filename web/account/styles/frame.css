@@ -174,7 +174,7 @@
 
 @media (max-width: 40rem) {
   .platform .header-title {
-    font-size: 1.5rem;
+    font-size: 1.375rem;
   }
 
   .heading-actions {

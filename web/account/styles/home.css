@@ -22,6 +22,7 @@
     font-size: clamp(1.875rem, 5vw, 3.25rem);
     letter-spacing: -0.02em;
     line-height: 1.1;
+    text-wrap: balance;
   }
 
   & .header-subtitle {
@@ -82,12 +83,17 @@
 .entry-cards {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(20rem, 100%), 1fr));
-  align-items: start;
   gap: 16px 24px;
 
   & h2 {
     margin-bottom: 4px;
     font-size: var(--font-bar);
+  }
+
+  & .notice {
+    justify-content: center;
+    background: none;
+    color: var(--text-secondary);
   }
 
   & .input-code {
@@ -107,18 +113,25 @@
 
   & ol {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(min(13rem, 100%), 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(min(24rem, 100%), 1fr));
     gap: 28px;
     list-style: none;
   }
 
+  & li {
+    display: grid;
+    grid-template-columns: auto minmax(0, 1fr);
+    align-content: start;
+    gap: 4px 16px;
+  }
+
   & .icon-tile {
+    grid-row: span 2;
     background: var(--accent);
     color: var(--on-accent);
   }
 
   & h3 {
-    margin: 12px 0 4px;
     font-size: var(--font-card);
   }
 

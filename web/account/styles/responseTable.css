@@ -10,8 +10,28 @@
     padding-bottom: 8px;
   }
 
+  .responses:has(.no-responses) & {
+    display: none;
+  }
+}
+
+/* Scrolls sideways on a phone. The padding leaves room for the focus ring. */
+.filter-row {
+  display: flex;
+  flex: 1 1 auto;
+  gap: 8px;
+  margin: -2px;
+  padding: 2px;
+  overflow-x: auto;
+
   & .select {
-    flex: 1 1 11.5rem;
+    flex: 1 0 auto;
+    max-width: 15rem;
+  }
+
+  & .input {
+    padding-right: 40px;
+    border-radius: var(--radius-pill);
   }
 }
 
@@ -29,6 +49,7 @@
 
   & .input {
     padding-left: 40px;
+    border-radius: var(--radius-pill);
     text-overflow: ellipsis;
   }
 }
@@ -90,6 +111,9 @@
 }
 
 .row-flags {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
   margin-top: 2px;
 }
 
@@ -130,20 +154,37 @@
 }
 
 @media (max-width: 30rem) {
+  .filter-row {
+    margin: -2px calc(-1 * var(--card-padding));
+    padding: 2px var(--card-padding);
+  }
+
   .response-table .avatar {
     display: none;
   }
+}
 
-  .response-filters .select {
-    flex-basis: 9rem;
-
-    & .input {
-      padding-right: 32px;
-      padding-left: 12px;
+@media (max-width: 23rem) {
+  .response-table {
+    & thead {
+      display: none;
     }
 
-    & .icon {
-      right: 8px;
+    & tbody tr {
+      display: grid;
+    }
+
+    & tbody th {
+      padding-bottom: 4px;
+      border-bottom: 0;
+    }
+
+    & .answer-column {
+      display: flex;
+      align-items: center;
+      justify-content: space-between;
+      width: auto;
+      padding-top: 0;
     }
   }
 }

@@ -9,23 +9,25 @@
       {{ ui::icon("search") }}
       <input class="input" type="search" id="search" name="search" value="{{ table.filter.search }}" placeholder="{{ page.translate("account.responses.search_hint") }}" autocomplete="off">
     </div>
-    <div class="select">
-      <select class="input" name="answer" aria-label="{{ page.translate("csv.answer") }}">
-        <option value="">{{ page.translate("account.filter.answer") }}</option>
-        {%- for name in table.answer_options %}
-        <option value="{{ name }}"{% if table.filter.answer == **name %} selected{% endif %}>{{ page.translate("account.filter.{}"|format(name)) }}</option>
-        {%- endfor %}
-      </select>
-      {{ ui::icon("chevron-down") }}
+    <div class="filter-row">
+      <div class="select">
+        <select class="input" name="answer" aria-label="{{ page.translate("csv.answer") }}">
+          <option value="">{{ page.translate("account.filter.answer") }}</option>
+          {%- for name in table.answer_options %}
+          <option value="{{ name }}"{% if table.filter.answer == **name %} selected{% endif %}>{{ page.translate("account.filter.{}"|format(name)) }}</option>
+          {%- endfor %}
+        </select>
+        {{ ui::icon("chevron-down") }}
+      </div>
+      {{ filters_ui::option_filter("transport", table.transport_options, table.filter.transport) }}
+      {{ filters_ui::option_filter("class", table.class_options, table.filter.class) }}
     </div>
-    {{ filters_ui::option_filter("transport", table.transport_options, table.filter.transport) }}
-    {{ filters_ui::option_filter("class", table.class_options, table.filter.class) }}
     <noscript><button class="button button-secondary">{{ page.translate("account.responses.search") }}</button></noscript>
   </form>
 
   <div id="response-rows" data-live>
     {%- if !table.has_responses %}
-    {{ parts::empty_state("document", page.translate("account.responses.empty.title"), page.translate("account.responses.empty.message")) }}
+    <div class="no-responses">{{ parts::empty_state("document", page.translate("account.responses.empty.title"), page.translate("account.responses.empty.message")) }}</div>
     {%- else if table.rows.is_empty() %}
     {{ parts::empty_state("search", page.translate("account.responses.no_match.title"), page.translate("account.responses.no_match.message")) }}
     <p class="page-links"><a class="link-button" href="{{ path }}?page=1#tabs">{{ page.translate("account.responses.clear") }}</a></p>
@@ -54,8 +56,8 @@
                 <p class="secondary-text compact-only">{{ response.guardian_name }}{% if let Some(transport) = response.transport %} · {{ transport }}{% endif %}</p>
                 {%- if response.possible_duplicate || response.source == ResponseSource::Paper %}
                 <p class="row-flags">
-                  {%- if table.is_conflicting(response) %}<span class="badge tone-warning">{{ page.translate("account.flag.conflict") }}</span>
-                  {%- else if response.possible_duplicate %}<span class="badge tone-warning">{{ page.translate("account.flag.duplicate") }}</span>{% endif %}
+                  {%- if response.possible_duplicate %}<span class="badge tone-warning">{{ page.translate("account.flag.duplicate") }}</span>{% endif %}
+                  {% if table.is_conflicting(response) %}<span class="badge tone-warning">{{ page.translate("account.flag.conflict") }}</span>{% endif %}
                   {% if response.source == ResponseSource::Paper %}<span class="badge">{{ page.translate("account.flag.paper") }}</span>{% endif -%}
                 </p>
                 {%- endif %}
