@@ -41,16 +41,6 @@ impl Trip {
 
 impl TestResponse {
     #[track_caller]
-    pub fn assert_contains(&self, expected: &str) -> &Self {
-        assert!(
-            self.text().contains(expected),
-            "no {expected:?} in {}",
-            self.text()
-        );
-        self
-    }
-
-    #[track_caller]
     pub fn assert_redirect(&self, expected_location: &str) {
         assert_eq!(
             self.assert_status(303).header("location"),

@@ -8,7 +8,7 @@ async fn a_new_account_sees_the_empty_state_and_no_other_organizers_event() {
     trip.organizer = trip.app.sign_in("new@example.com").await;
     trip.open_page("/account")
         .await
-        .assert_contains("No events yet");
+        .assert_contains(&["No events yet"]);
 }
 
 #[tokio::test]
@@ -49,5 +49,5 @@ async fn a_card_counts_against_the_roster_when_no_total_is_expected() {
     trip.authorize("João Lima").await;
     trip.open_page("/account")
         .await
-        .assert_contains("1 of 2 answered");
+        .assert_contains(&["1 of 2 answered"]);
 }

@@ -52,11 +52,11 @@ async fn a_search_without_matches_is_not_the_empty_state() {
     let trip = Trip::publish().await;
     trip.open_event_page("")
         .await
-        .assert_contains("No responses yet — share the link");
+        .assert_contains(&["No responses yet — share the link"]);
     trip.authorize("João Lima").await;
     trip.open_event_page("?search=jo%25o")
         .await
-        .assert_contains("No matching responses");
+        .assert_contains(&["No matching responses"]);
 }
 
 #[tokio::test]
@@ -65,7 +65,7 @@ async fn a_removed_transport_option_can_still_be_filtered_by() {
     trip.edit(json!({"transportOptions": []})).await;
     trip.open_event_page("")
         .await
-        .assert_contains("<option value=\"Own transport\">");
+        .assert_contains(&["<option value=\"Own transport\">"]);
 }
 
 #[tokio::test]
@@ -78,7 +78,7 @@ async fn the_table_is_paged_and_keeps_its_search() {
     }
     let first_page = trip.open_event_page("?search=aluno").await;
     assert_eq!(first_page.list_row_links().len(), 50);
-    first_page.assert_contains("rel=\"next\" href=\"?search=aluno&");
+    first_page.assert_contains(&["rel=\"next\" href=\"?search=aluno&"]);
     assert_eq!(
         trip.open_event_page("?page=2").await.list_row_links(),
         ["Aluno 0"]
@@ -107,8 +107,7 @@ async fn a_child_who_answered_twice_is_waited_for_once() {
     trip.authorize("João Lima").await;
     trip.open_event_page("")
         .await
-        .assert_contains("2 of 30 answered")
-        .assert_contains("<dt>Waiting</dt><dd>29</dd>");
+        .assert_contains(&["2 of 30 answered", "<dt>Waiting</dt><dd>29</dd>"]);
 }
 
 #[tokio::test]
@@ -116,12 +115,8 @@ async fn a_conflict_is_announced_and_can_be_filtered_by() {
     let trip = publish_with_responses().await;
     trip.decline("João Lima").await;
     let response = trip.open_event_page("?answer=conflict").await;
-    assert_eq!(
-        response
-            .assert_contains("Check before leaving")
-            .list_row_links(),
-        ["João Lima", "João Lima"]
-    );
+    response.assert_contains(&["Check before leaving"]);
+    assert_eq!(response.list_row_links(), ["João Lima", "João Lima"]);
 }
 
 #[tokio::test]
@@ -141,7 +136,7 @@ async fn a_passed_deadline_is_explained_in_the_events_zone() {
     trip.edit(json!({"deadline": "2027-05-02T02:00:00Z"})).await;
     trip.open_event_page("")
         .await
-        .assert_contains("The deadline was 1 May, 23:00.");
+        .assert_contains(&["The deadline was 1 May, 23:00."]);
 }
 
 #[tokio::test]
@@ -150,7 +145,7 @@ async fn a_draft_has_a_page_but_no_qr_code() {
     trip.switch_to_duplicate().await;
     trip.open_event_page("")
         .await
-        .assert_contains("Families cannot see this event yet");
+        .assert_contains(&["Families cannot see this event yet"]);
     trip.open_event_page("/qr-code.svg")
         .await
         .assert_status(404);
@@ -176,12 +171,8 @@ async fn the_waiting_tab_names_only_those_without_an_answer() {
     trip.paste_roster("João Lima;5B\nZeca Dias;4A").await;
     trip.authorize("João Lima").await;
     let response = trip.open_event_page("?tab=waiting").await;
-    assert!(
-        !response
-            .assert_contains("Zeca Dias")
-            .text()
-            .contains("João Lima")
-    );
+    response.assert_contains(&["Zeca Dias"]);
+    assert!(!response.text().contains("João Lima"));
 }
 
 #[tokio::test]
@@ -191,6 +182,5 @@ async fn the_waiting_tab_names_who_should_sign_again() {
     trip.edit(json!({"location": "Aquário"})).await;
     trip.open_event_page("?tab=waiting")
         .await
-        .assert_contains("Should sign again")
-        .assert_contains("João Lima");
+        .assert_contains(&["Should sign again", "João Lima"]);
 }

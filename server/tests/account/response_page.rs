@@ -16,9 +16,11 @@ async fn a_response_is_shown_with_the_terms_and_questions_that_it_was_signed_und
         .await;
     trip.open_page(&build_response_path(&response_id, ""))
         .await
-        .assert_contains("Signed under earlier terms")
-        .assert_contains("I authorize the visit.")
-        .assert_contains("<dt>Photos allowed?</dt><dd class=\"multiline\">Yes</dd>");
+        .assert_contains(&[
+            "Signed under earlier terms",
+            "I authorize the visit.",
+            "<dt>Photos allowed?</dt><dd class=\"multiline\">Yes</dd>",
+        ]);
 }
 
 #[tokio::test]
@@ -31,7 +33,7 @@ async fn a_paper_answer_is_marked_as_recorded_by_the_organizer() {
     let response = trip
         .open_page(&build_response_path(answer["id"].as_str().unwrap(), ""))
         .await;
-    response.assert_contains("Paper, recorded by the organizer");
+    response.assert_contains(&["Paper, recorded by the organizer"]);
 }
 
 #[tokio::test]
@@ -42,7 +44,9 @@ async fn voiding_lowers_the_count_and_shows_the_reason() {
         .await
         .assert_redirect(&path);
     assert_eq!(trip.get_json("").await["responseCount"], 0);
-    trip.open_page(&path).await.assert_contains("Wrong event");
+    trip.open_page(&path)
+        .await
+        .assert_contains(&["Wrong event"]);
 }
 
 #[tokio::test]
@@ -53,8 +57,7 @@ async fn a_reason_that_is_too_long_is_kept_beside_its_error() {
     let response = trip.submit_form(&path, &[("reason", &reason)]).await;
     response
         .assert_status(422)
-        .assert_contains("in up to 500 characters")
-        .assert_contains(&reason);
+        .assert_contains(&["in up to 500 characters", &reason]);
 }
 
 #[tokio::test]

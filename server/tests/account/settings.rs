@@ -23,16 +23,16 @@ async fn a_name_that_is_too_short_is_refused() {
         .await;
     response
         .assert_status(422)
-        .assert_contains("Use 2 to 100 characters");
+        .assert_contains(&["Use 2 to 100 characters"]);
 }
 
 #[tokio::test]
 async fn the_deletion_page_explains_itself_without_a_session() {
     let response = TestApp::start().await.get("/account/delete").send().await;
-    response
-        .assert_status(200)
-        .assert_contains("O que será excluído")
-        .assert_contains("/account/sign-in?next=/account/delete");
+    response.assert_status(200).assert_contains(&[
+        "O que será excluído",
+        "/account/sign-in?next=/account/delete",
+    ]);
 }
 
 #[tokio::test]
@@ -60,6 +60,6 @@ async fn another_address_deletes_nothing() {
         .await;
     response
         .assert_status(422)
-        .assert_contains("This is not the account’s e-mail");
+        .assert_contains(&["This is not the account’s e-mail"]);
     assert_eq!(trip.app.count_rows("events").await, 1);
 }

@@ -91,7 +91,7 @@ async fn the_code_page_names_the_address_after_a_reload() {
     request
         .send()
         .await
-        .assert_contains("helena+5b@example.com");
+        .assert_contains(&["helena+5b@example.com"]);
 }
 
 #[tokio::test]
@@ -108,8 +108,7 @@ async fn an_invalid_address_is_kept_beside_its_error() {
     let response = request_code(&TestApp::start().await, "helena@escola").await;
     response
         .assert_status(422)
-        .assert_contains("value=\"helena@escola\"")
-        .assert_contains("Enter an address like");
+        .assert_contains(&["value=\"helena@escola\"", "Enter an address like"]);
 }
 
 #[tokio::test]
@@ -124,7 +123,7 @@ async fn a_wrong_code_shows_an_error_and_starts_no_session() {
         .await;
     response
         .assert_status(422)
-        .assert_contains("Wrong or expired code");
+        .assert_contains(&["Wrong or expired code"]);
     assert_eq!(app.count_rows("sessions").await, 0);
 }
 
@@ -138,8 +137,7 @@ async fn asking_again_too_soon_says_when_to_retry_and_keeps_the_code_form() {
         .await;
     response
         .assert_status(429)
-        .assert_contains("Try again in a minute")
-        .assert_contains("6-digit code");
+        .assert_contains(&["Try again in a minute", "6-digit code"]);
 }
 
 #[tokio::test]
@@ -149,7 +147,7 @@ async fn a_failed_social_login_is_explained() {
         .get("/account/sign-in?error=unverified_email")
         .send()
         .await;
-    response.assert_contains("Essa conta não tem um e-mail verificado");
+    response.assert_contains(&["Essa conta não tem um e-mail verificado"]);
 }
 
 #[tokio::test]
