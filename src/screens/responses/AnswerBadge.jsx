@@ -9,12 +9,7 @@ const TONES = {
 };
 
 /** `answer` is a key of `TONES`; `kind` words it as a permission or a waiver. */
-export default function AnswerBadge({answer, kind}) {
+export default function AnswerBadge({answer, kind, tone = TONES[answer]}) {
   const {t} = useTranslation('responses');
-  return (
-    <Badge
-      tone={TONES[answer]}
-      label={t(`answers.${answer}`, {context: kind})}
-    />
-  );
+  return <Badge tone={tone} label={t(`answers.${answer}`, {context: kind})} />;
 }

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import Divider from '../../components/Divider';
 import Section from '../../components/Section';
@@ -12,17 +13,23 @@ function isRow(item) {
 /**
  * A virtualized ListCard. Every item has an `id`. An item with a `heading`, and
  * optionally an `action` element, starts a new card; the others go to
- * `renderRow`.
+ * `renderRow`. The list returns to its top when the search `query` changes.
  */
 export default function CardList({
   items,
   renderRow,
+  query,
   header,
   emptyState,
   ...listProps
 }) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToTop({animated: false});
+  }, [query]);
 
   const renderItem = ({item, index}) => {
     if (!isRow(item)) {
@@ -44,6 +51,7 @@ export default function CardList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.id}
       getItemType={item => (isRow(item) ? (item.type ?? 'row') : 'heading')}

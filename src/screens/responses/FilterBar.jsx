@@ -73,5 +73,5 @@ export default function FilterBar({event, responses, filters, onChange}) {
 
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  chip: {flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm},
+  chip: {flexGrow: 1, gap: 2, paddingHorizontal: 6},
 }));

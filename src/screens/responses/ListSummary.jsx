@@ -1,27 +1,31 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
+import useIsOnline from '../../hooks/useIsOnline';
 import {createStyles} from '../../theme';
 import {formatRecentInstant} from '../../utils/dates';
 import useMinuteTick from './useMinuteTick';
 
 const JUST_NOW_MS = 60000;
 
-/** The count above a list, with the time at which the list was last updated. */
+/** The count above a list and its update time, which offline the banner shows. */
 export default function ListSummary({text, updatedAt}) {
   const styles = useStyles();
   const {t} = useTranslation('responses');
+  const isOnline = useIsOnline();
   useMinuteTick();
   return (
     <View style={styles.row}>
       <AppText variant="label" aria-live="polite">
         {text}
       </AppText>
-      <AppText variant="secondary" color="textSecondary">
-        {Date.now() - updatedAt < JUST_NOW_MS
-          ? t('updatedJustNow')
-          : t('updatedAt', {time: formatRecentInstant(updatedAt, t)})}
-      </AppText>
+      {isOnline && (
+        <AppText variant="secondary" color="textSecondary">
+          {Date.now() - updatedAt < JUST_NOW_MS
+            ? t('updatedJustNow')
+            : t('updatedAt', {time: formatRecentInstant(updatedAt, t)})}
+        </AppText>
+      )}
     </View>
   );
 }

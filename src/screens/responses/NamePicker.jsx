@@ -54,6 +54,7 @@ export default function NamePicker({
     <CardList
       items={visibleRows}
       renderRow={renderRow}
+      query={query}
       header={
         <AppText color="textSecondary">
           {t(`${textKey}.pickerPrompt`, {name: formatParticipant(participant)})}

@@ -10,6 +10,7 @@ import {useEvent} from '../../hooks/useEvents';
 import {useParticipants} from '../../hooks/useParticipants';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import {useResponses, useTermsVersions} from '../../hooks/useResponses';
+import ExportResponseButton from '../export/ExportResponseButton';
 import AnswerBadge from './AnswerBadge';
 import AnswersSection from './AnswersSection';
 import GuardianCard from './GuardianCard';
@@ -32,15 +33,17 @@ function findSignedTerms(response, event, termsVersions) {
 
 function ResponseIdentity({response, kind}) {
   const {t} = useTranslation('responses');
+  const isVoid = response.status === 'void';
   return (
     <IdentityCard
       participant={response}
       badges={
         <>
-          {response.status === 'void' && <AnswerBadge answer="void" />}
+          {isVoid && <AnswerBadge answer="void" />}
           <AnswerBadge
             answer={response.authorized ? 'authorized' : 'declined'}
             kind={kind}
+            tone={isVoid ? 'neutral' : undefined}
           />
           {response.source === 'paper' && <Badge label={t('badges.paper')} />}
         </>
@@ -59,6 +62,7 @@ export default function ResponseDetailScreen({navigation, route}) {
   const queries = [eventQuery, responsesQuery, participantsQuery, termsQuery];
   const refreshControl = useRefreshControl(queries);
   const response = responsesQuery.data?.find(({id}) => id === responseId);
+  const canExport = eventQuery.data && response?.status === 'valid';
 
   const handleOpenParticipant = () =>
     navigation.navigate(
@@ -112,6 +116,11 @@ export default function ResponseDetailScreen({navigation, route}) {
   return (
     <Screen
       header={<TopBar title={t('detail.title')} />}
+      footer={
+        canExport && (
+          <ExportResponseButton event={eventQuery.data} response={response} />
+        )
+      }
       updatedAt={responsesQuery.dataUpdatedAt}>
       <QueryState queries={[eventQuery, responsesQuery]}>
         {renderContent}

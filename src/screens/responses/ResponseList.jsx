@@ -100,6 +100,7 @@ export default function ResponseList({
     <CardList
       items={visibleResponses}
       renderRow={renderRow}
+      query={query}
       refreshControl={refreshControl}
       header={
         <>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import Notice from '../../components/Notice';
-import {listTermsChanges} from './termsChanges';
+import {listChangedDetails} from '../../utils/eventChanges';
 
 /** Returns the key of the `duplicates` text that applies to `response`. */
 function getDuplicateState(response, participant) {
@@ -25,7 +25,7 @@ export default function ResponseNotices({
   onOpenParticipant,
 }) {
   const {t} = useTranslation('responses');
-  const changes = listTermsChanges(terms, event);
+  const changes = listChangedDetails(terms, event);
   const duplicateState = getDuplicateState(response, participant);
   return (
     <>

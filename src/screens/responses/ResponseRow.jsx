@@ -18,10 +18,11 @@ import useMinuteTick from './useMinuteTick';
 const MIN_TWO_COLUMN_WIDTH = 360;
 
 function SignedTime({signedAt}) {
+  const styles = useStyles();
   const {t} = useTranslation();
   useMinuteTick();
   return (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color="textSecondary" style={styles.time}>
       {formatRelativeInstant(signedAt, t)}
     </AppText>
   );
@@ -33,25 +34,36 @@ function ResponseRow({response, kind, isSelected, isOutdated, onOpen}) {
   const {width, fontScale} = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   const answer = getAnswer(response);
-  const status = (
-    <>
-      <AnswerBadge answer={answer} kind={kind} />
-      <SignedTime signedAt={response.signedAt} />
-    </>
-  );
+  const answerBadge = <AnswerBadge answer={answer} kind={kind} />;
+  const signedTime = <SignedTime signedAt={response.signedAt} />;
+  const details = [response.guardianName, response.transport].filter(Boolean);
   return (
     <Touchable onPress={() => onOpen(response)} style={styles.row}>
       <Avatar text={getInitials(response.participantName)} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" style={answer === 'void' && styles.void}>
-          {formatParticipant(response)}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {[response.guardianName, response.transport]
-            .filter(Boolean)
-            .join(' · ')}
-        </AppText>
-        {isNarrow && <BadgeRow>{status}</BadgeRow>}
+        <View style={styles.line}>
+          <AppText
+            variant="bodyStrong"
+            style={[styles.lineText, answer === 'void' && styles.void]}>
+            {formatParticipant(response)}
+          </AppText>
+          {!isNarrow && answerBadge}
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.lineText}>
+            {details.join(' · ')}
+          </AppText>
+          {!isNarrow && signedTime}
+        </View>
+        {isNarrow && (
+          <BadgeRow>
+            {answerBadge}
+            {signedTime}
+          </BadgeRow>
+        )}
         <BadgeRow>
           {response.possibleDuplicate && (
             <Badge tone="warning" label={t('badges.duplicate')} />
@@ -61,21 +73,22 @@ function ResponseRow({response, kind, isSelected, isOutdated, onOpen}) {
           {response.source === 'paper' && <Badge label={t('badges.paper')} />}
         </BadgeRow>
       </View>
-      {!isNarrow && <View style={styles.status}>{status}</View>}
     </Touchable>
   );
 }
 
 export default memo(ResponseRow);
 
-const useStyles = createStyles(({spacing}) => ({
+const useStyles = createStyles(({spacing, typography}) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: 10,
     paddingVertical: 14,
   },
-  text: {flex: 1},
+  text: {flex: 1, gap: 2},
+  lineText: {flex: 1},
+  time: {lineHeight: typography.secondary.lineHeight},
   void: {textDecorationLine: 'line-through'},
-  status: {alignItems: 'flex-end', gap: spacing.xs},
+  line: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
 }));

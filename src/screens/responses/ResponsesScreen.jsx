@@ -83,7 +83,11 @@ function EventResponses({eventId, tab}) {
   const hasTabs = isWaitingTab || event?.rosterCount > 0 || awaitedCount > 0;
   const canRemind =
     event && awaitedCount > 0 && getEffectiveStatus(event) === 'open';
-  const listQuery = isWaitingTab ? participantsQuery : responsesQuery;
+  const listQuery = {
+    ...(isWaitingTab ? participantsQuery : responsesQuery),
+    // The queries fail together, so Retry repeats them all.
+    refetch: () => queries.forEach(({refetch}) => refetch()),
+  };
 
   const header = (
     <TopBar

@@ -1,5 +1,4 @@
 import useIsOnline from '../../hooks/useIsOnline';
-import {formatParticipant} from '../../utils/eventSummary';
 import NamePicker from './NamePicker';
 import NameRow from './NameRow';
 import useRosterLink from './useRosterLink';
@@ -26,7 +25,7 @@ export default function RosterLinkScreen({navigation, route}) {
       renderRow={entry => (
         <NameRow
           name={entry.participantName}
-          title={formatParticipant(entry)}
+          subtitle={entry.className}
           disabled={!isOnline || rosterLink.isPending}
           onPress={() =>
             rosterLink.mutate({participantId, rosterEntryId: entry.id})

@@ -156,6 +156,7 @@ export default function RosterScreen({navigation, route}) {
           <CardList
             items={items}
             renderRow={renderRow}
+            query={query}
             header={listHeader}
             emptyState={emptyState}
             refreshControl={refreshControl}

@@ -111,6 +111,7 @@ export default function WaitingList({
     <CardList
       items={items}
       renderRow={renderRow}
+      query={query}
       header={header}
       refreshControl={refreshControl}
       emptyState={

@@ -73,6 +73,16 @@ test('a paper answer is marked in the list and in the detail', async () => {
   expect(screen.queryByRole('button', {name: 'Call'})).toBeNull();
 });
 
+test('Export PDF prints this response alone', async () => {
+  const responses = [{}, {participantName: 'Ana Souza'}];
+  const {platform} = await openResponse(await arrangeEvent({responses}));
+  await press('Export PDF');
+  await screen.findByTestId('pdf-viewer');
+  const [{html}] = platform.pdf.createPdf.mock.lastCall;
+  expect(html).toContain('João Lima');
+  expect(html).not.toContain('Ana Souza');
+});
+
 test('Void stores the reason and takes the response out of the count', async () => {
   await openResponse(await arrangeEvent({responses: [{}]}));
   await press(/Void this response/);

@@ -94,6 +94,7 @@ test('a failed load recovers with Retry', async () => {
   await server.setFault('none');
   await press('Retry');
   await expectNames(['João Lima · 5B']);
+  expect(screen.queryByText('Could not refresh')).toBeNull();
 });
 
 test('the list stays searchable offline', async () => {

@@ -14,7 +14,7 @@ const DAVI = {participantName: 'Davi Melo', className: '5B'};
 const JOAO = {participantName: 'João Lima', className: '5B'};
 const ROSTER = [DAVI, JOAO, ANA];
 const HEADINGS_AND_NAMES =
-  /^(\d[AB] · \d+|Ana Clara de Souza|Davi Melo|João Lima)$/;
+  /^(\d[AB] \(\d+\)|Ana Clara de Souza|Davi Melo|João Lima)$/;
 
 async function openWaiting(scenario) {
   const app = await openResponses(scenario);
@@ -39,7 +39,7 @@ test('See all lists who has not answered by class', async () => {
   await openEvent(await arrangeEvent({roster: ROSTER, responses: [JOAO]}));
   await press('See all');
   await expectNames(
-    ['4A · 1', 'Ana Clara de Souza', '5B · 1', 'Davi Melo'],
+    ['4A (1)', 'Ana Clara de Souza', '5B (1)', 'Davi Melo'],
     HEADINGS_AND_NAMES,
   );
 });
@@ -47,7 +47,7 @@ test('See all lists who has not answered by class', async () => {
 test('the search narrows the waiting list', async () => {
   await openWaiting(await arrangeEvent({roster: ROSTER}));
   await fill('Name or class', 'joao');
-  await expectNames(['5B · 1', 'João Lima'], HEADINGS_AND_NAMES);
+  await expectNames(['5B (1)', 'João Lima'], HEADINGS_AND_NAMES);
 });
 
 test('the last response empties the waiting list live', async () => {
@@ -68,6 +68,12 @@ test('Remind shares the deadline and the link, and names no child', async () => 
   expect(message).toContain('Sign by');
   expect(message).toContain(scenario.event.publicUrl);
   expect(message).not.toMatch(/Ana|Davi|João/);
+});
+
+test('the pencil opens a paper answer for that child', async () => {
+  await openWaiting(await arrangeEvent({roster: ROSTER}));
+  await press('Record a paper answer for Davi Melo');
+  expect(await screen.findByDisplayValue('Davi Melo')).toBeOnTheScreen();
 });
 
 test('a closed event offers no reminder', async () => {
@@ -110,7 +116,7 @@ test('a nickname can be linked to any unanswered name', async () => {
   await openWaiting(scenario);
   await press(/Joca · 5B/);
   await press(/Choose from the class list/);
-  await press(/João Lima · 5B/);
+  await press(/João Lima/);
   await screen.findByRole('button', {name: 'Unlink'});
   expect(await listParticipants(scenario)).toMatchObject([JOAO]);
 });

@@ -38,9 +38,9 @@ export function filterAwaited(rows) {
   return filterByType(rows, 'unanswered', 'outdated');
 }
 
-/** `5B · 12`, or `fallbackTitle · 12` for the group without a class. */
+/** `5B (12)`, or `fallbackTitle (12)` for the group without a class. */
 export function formatGroupHeading({className, rows}, fallbackTitle) {
-  return `${className ?? fallbackTitle} · ${rows.length}`;
+  return `${className ?? fallbackTitle} (${rows.length})`;
 }
 
 /** CardList items: matches to confirm, each class, then names off the roster. */
