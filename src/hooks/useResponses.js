@@ -1,5 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
+import {useDispatch} from 'react-redux';
 import * as responseService from '../services/responseService';
+import {removeSavedExports} from '../store/exportsSlice';
 import {eventKeys} from './queryKeys';
 import useInvalidatingMutation from './useInvalidatingMutation';
 
@@ -26,16 +28,19 @@ export function useVoidResponse(response, callbacks) {
   });
 }
 
-/** Takes the id of a void response. */
+/** Takes the id of a void response. Earlier exports may hold it, so they go too. */
 export function useEraseResponse(eventId, callbacks) {
+  const dispatch = useDispatch();
   return useInvalidatingMutation(eventId, {
-    mutationFn: responseId =>
-      responseService.eraseResponse(responseId).catch(error => {
+    mutationFn: async responseId => {
+      await responseService.eraseResponse(responseId).catch(error => {
         // A retry after a timeout finds the response already erased.
         if (error.code !== 'not_found') {
           throw error;
         }
-      }),
+      });
+      await dispatch(removeSavedExports(eventId));
+    },
     ...callbacks,
   });
 }

@@ -26,7 +26,9 @@ function ResponseCard({response, participant, kind, children}) {
   const styles = useStyles();
   const {t} = useTranslation('responses');
   const navigation = useNavigation();
-  const isSelected = participant.selectedResponseId === response.id;
+  const isSelected =
+    response.possibleDuplicate &&
+    participant.selectedResponseId === response.id;
   const writtenName = formatParticipant(response);
   const subtitleLines = [
     formatInstant(response.signedAt, t),

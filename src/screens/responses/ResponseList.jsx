@@ -80,7 +80,10 @@ export default function ResponseList({
       <ResponseRow
         response={response}
         kind={event.kind}
-        isSelected={participant?.selectedResponseId === response.id}
+        isSelected={
+          response.possibleDuplicate &&
+          participant?.selectedResponseId === response.id
+        }
         isOutdated={Boolean(
           participant?.hasOutdatedEventDetails &&
           participant.responseIds.includes(response.id),

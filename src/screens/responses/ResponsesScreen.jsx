@@ -83,11 +83,7 @@ function EventResponses({eventId, tab}) {
   const hasTabs = isWaitingTab || event?.rosterCount > 0 || awaitedCount > 0;
   const canRemind =
     event && awaitedCount > 0 && getEffectiveStatus(event) === 'open';
-  const listQuery = {
-    ...(isWaitingTab ? participantsQuery : responsesQuery),
-    // The queries fail together, so Retry repeats them all.
-    refetch: () => queries.forEach(({refetch}) => refetch()),
-  };
+  const listQuery = isWaitingTab ? participantsQuery : responsesQuery;
 
   const header = (
     <TopBar

@@ -11,8 +11,8 @@ import {formatGroupHeading} from './waitingRows';
 
 /**
  * The understood names by class, then the lines left out. Each of `groups` is
- * `{pastedClass, className, rows}`; a pasted class that the event lacks can be
- * changed through `onChooseClass(pastedClass, className)`.
+ * `{pastedClass, label, participants}`; a pasted class that the event lacks can
+ * be changed through `onChooseClass(pastedClass, className)`.
  */
 export default function RosterPreviewList({
   groups,
@@ -28,7 +28,7 @@ export default function RosterPreviewList({
   const isUnknown = className =>
     hasClasses && !eventClasses.includes(className);
   const unknownClasses = groups
-    .map(group => group.className)
+    .map(group => group.label)
     .filter(className => className !== null && isUnknown(className));
 
   const groupItems = groups.flatMap((group, groupIndex) => [
@@ -46,7 +46,7 @@ export default function RosterPreviewList({
         />
       ),
     },
-    ...group.rows.map((entry, index) => ({
+    ...group.participants.map((entry, index) => ({
       id: `entry-${groupIndex}-${index}`,
       name: entry.participantName,
     })),
@@ -99,7 +99,7 @@ export default function RosterPreviewList({
         isOpen={classSheet.isOpen}
         title={t('import.chooseClass')}
         options={eventClasses.map(label => ({label, value: label}))}
-        value={classSheet.target?.className}
+        value={classSheet.target?.label}
         onChange={value => onChooseClass(classSheet.target.pastedClass, value)}
         onClose={classSheet.close}
       />

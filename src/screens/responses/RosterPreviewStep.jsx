@@ -9,10 +9,10 @@ import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
+import {groupByClass} from '../../documents/participants';
 import {useEvent} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import {useRoster} from '../../hooks/useRoster';
-import {groupByClass} from './names';
 import {listNewEntries, MAX_ROSTER_SIZE, resolveClass} from './rosterChanges';
 import RosterPreviewList from './RosterPreviewList';
 
@@ -36,16 +36,19 @@ export default function RosterPreviewStep({eventId, preview, replaceRoster}) {
 
   const groups = useMemo(
     () =>
-      groupByClass(preview.entries, classes).map(({className, rows}) => ({
-        pastedClass: className,
-        className: resolveClass(className, chosenClasses, classes),
-        rows,
+      groupByClass(preview.entries, {classes}).map(({label, participants}) => ({
+        pastedClass: label,
+        label: resolveClass(label, chosenClasses, classes),
+        participants,
       })),
     [preview, classes, chosenClasses],
   );
   const newEntries = useMemo(() => {
-    const entries = groups.flatMap(({className, rows}) =>
-      rows.map(({participantName}) => ({participantName, className})),
+    const entries = groups.flatMap(({label, participants}) =>
+      participants.map(({participantName}) => ({
+        participantName,
+        className: label,
+      })),
     );
     return listNewEntries(keptEntries, entries);
   }, [groups, keptEntries]);

@@ -13,6 +13,7 @@ import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import TopBar from '../../components/TopBar';
+import {groupByClass} from '../../documents/participants';
 import {useEvent} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import useRefreshControl from '../../hooks/useRefreshControl';
@@ -21,7 +22,6 @@ import CardList from './CardList';
 import MenuButton from './MenuButton';
 import MutationDialog from './MutationDialog';
 import NameRow from './NameRow';
-import {groupByClass} from './names';
 import NoMatchState from './NoMatchState';
 import useDialog from './useDialog';
 import useNameSearch from './useNameSearch';
@@ -66,15 +66,15 @@ export default function RosterScreen({navigation, route}) {
   const visibleEntries = useNameSearch(entries, query);
   const items = useMemo(
     () =>
-      groupByClass(visibleEntries, classes).flatMap(group => [
+      groupByClass(visibleEntries, {classes}).flatMap(group => [
         {
-          id: `heading-${group.className}`,
+          id: `heading-${group.label}`,
           heading: formatGroupHeading(
             group,
             t(classes.length > 0 ? 'noClass' : 'roster.names'),
           ),
         },
-        ...group.rows,
+        ...group.participants,
       ]),
     [visibleEntries, classes, t],
   );

@@ -7,9 +7,9 @@ import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import Notice from '../../components/Notice';
 import TextLink from '../../components/TextLink';
+import {groupByClass} from '../../documents/participants';
 import {createStyles} from '../../theme';
 import {getEffectiveStatus} from '../../utils/eventSummary';
-import {groupByClass} from './names';
 import RemindButton from './RemindButton';
 import useWaitingRows from './useWaitingRows';
 import {filterByType, formatGroupHeading} from './waitingRows';
@@ -24,15 +24,15 @@ function ClassSummaries({title, rows, eventClasses}) {
   if (rows.length === 0) {
     return null;
   }
-  const groups = groupByClass(rows, eventClasses);
-  const hasClasses = groups[0].className !== null;
+  const groups = groupByClass(rows, {classes: eventClasses});
+  const hasClasses = groups[0].label !== null;
   return (
     <View style={styles.summaries}>
       <AppText role="heading" variant="bodyStrong">
         {title}
       </AppText>
       {groups.slice(0, MAX_CLASS_COUNT).map(group => (
-        <View key={group.className} accessible>
+        <View key={group.label} accessible>
           {hasClasses && (
             <AppText variant="label">
               {formatGroupHeading(group, t('noClass'))}
@@ -40,11 +40,11 @@ function ClassSummaries({title, rows, eventClasses}) {
           )}
           <AppText variant="secondary" color="textSecondary">
             {t('waiting.names', {
-              names: group.rows
+              names: group.participants
                 .slice(0, MAX_NAME_COUNT)
                 .map(row => row.participantName)
                 .join(', '),
-              count: Math.max(group.rows.length - MAX_NAME_COUNT, 0),
+              count: Math.max(group.participants.length - MAX_NAME_COUNT, 0),
             })}
           </AppText>
         </View>

@@ -1,5 +1,5 @@
+import {getClassKey} from '../../documents/participants';
 import {createSearchMatcher, normalizeText} from '../../utils/text';
-import {normalizeClass} from './names';
 
 export const NO_FILTERS = {answer: null, transport: null, className: null};
 
@@ -15,7 +15,7 @@ export function getAnswer(response) {
 const KEY_GETTERS = {
   answer: getAnswer,
   transport: response => normalizeText(response.transport ?? ''),
-  className: response => normalizeClass(response.className),
+  className: response => getClassKey(response.className),
 };
 
 /** Keeps the responses that match every filter whose value is not null. */

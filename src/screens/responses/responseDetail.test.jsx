@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {getFutureDate} from '../../testing/apiClient';
 import {
@@ -131,4 +131,22 @@ test('a void response can be erased', async () => {
   await pressInModal('Erase');
   await screen.findByText('No responses yet — share the link');
   expect(await organizer.listResponses(event)).toEqual([]);
+});
+
+test('erasing removes the exported PDF from the device', async () => {
+  const {platform} = await openResponse(await arrangeEvent({responses: [{}]}));
+  await press('Export PDF');
+  const viewer = await screen.findByTestId('pdf-viewer');
+  const {path} = viewer.props;
+  fireEvent(viewer, 'load', 1);
+  expect(await platform.files.fileExists(path)).toBe(true);
+  await press('Back');
+  await press(/Void this response/);
+  await pressInModal('Guardian’s request', 'radio');
+  await pressInModal('Void');
+  await screen.findByText('Response voided');
+  await press(/Erase this response/);
+  await pressInModal('Erase');
+  await screen.findByText('Response erased');
+  expect(await platform.files.fileExists(path)).toBe(false);
 });

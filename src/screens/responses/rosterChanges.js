@@ -1,10 +1,10 @@
+import {getClassKey} from '../../documents/participants';
 import {normalizeText} from '../../utils/text';
-import {normalizeClass} from './names';
 
 export const MAX_ROSTER_SIZE = 2000;
 
 function getEntryKey({participantName, className}) {
-  return `${normalizeText(participantName)}\n${normalizeClass(className)}`;
+  return `${normalizeText(participantName)}\n${getClassKey(className)}`;
 }
 
 /** Returns the `entries` whose name and class are not among `storedEntries`. */

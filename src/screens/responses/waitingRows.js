@@ -1,4 +1,4 @@
-import {groupByClass} from './names';
+import {groupByClass} from '../../documents/participants';
 
 function getMatchType({rosterSuggestions}) {
   return rosterSuggestions.length > 0 ? 'suggestion' : 'unlisted';
@@ -39,8 +39,8 @@ export function filterAwaited(rows) {
 }
 
 /** `5B (12)`, or `fallbackTitle (12)` for the group without a class. */
-export function formatGroupHeading({className, rows}, fallbackTitle) {
-  return `${className ?? fallbackTitle} (${rows.length})`;
+export function formatGroupHeading({label, participants}, fallbackTitle) {
+  return `${label ?? fallbackTitle} (${participants.length})`;
 }
 
 /** CardList items: matches to confirm, each class, then names off the roster. */
@@ -48,10 +48,12 @@ export function buildWaitingItems(rows, eventClasses, t) {
   const classFallback = t(eventClasses.length > 0 ? 'noClass' : 'tabs.waiting');
   const sections = [
     {heading: t('waiting.suggestions'), rows: filterByType(rows, 'suggestion')},
-    ...groupByClass(filterAwaited(rows), eventClasses).map(group => ({
-      heading: formatGroupHeading(group, classFallback),
-      rows: group.rows,
-    })),
+    ...groupByClass(filterAwaited(rows), {classes: eventClasses}).map(
+      group => ({
+        heading: formatGroupHeading(group, classFallback),
+        rows: group.participants,
+      }),
+    ),
     {heading: t('waiting.unlisted'), rows: filterByType(rows, 'unlisted')},
   ];
   return sections
