@@ -218,6 +218,17 @@ describe('with responses in two classes', () => {
     ]);
   });
 
+  test('a part that times out is split again', async () => {
+    failNextConversion('timeout');
+    failNextConversion('timeout');
+    await press('Preview PDF');
+    await press('Preview part 1');
+    await screen.findByRole('radio', {name: /Part 3 of 3/});
+    expect(listNames(await previewPdf('Preview part 1'))).toEqual([
+      'Ana Souza',
+    ]);
+  });
+
   test('exporting is disabled offline', async () => {
     await setConnected(false);
     expect(getPreviewButton()).toBeDisabled();

@@ -42,11 +42,20 @@ export default function useParts(participants, event) {
         exportedIndexes: [...exportedIndexes, selectedIndex],
         selectedIndex: selectedIndex + 1,
       }),
+    /** Replans the forms that are not yet exported in smaller parts. */
     splitAfterTimeout() {
-      const formCount = listResponseIds(participants).length;
-      if (!isSplit && formCount > 1) {
-        updateState({reducedPartSize: getReducedPartSize(formCount)});
-      }
+      const timedOutIds = isSplit
+        ? list[selectedIndex].responseIds
+        : listResponseIds(participants);
+      const exportedParts = list.filter((part, index) =>
+        exportedIndexes.includes(index),
+      );
+      setState({
+        reducedPartSize: getReducedPartSize(timedOutIds.length),
+        fixedParts: exportedParts,
+        selectedIndex: exportedParts.length,
+        exportedIndexes: exportedParts.map((part, index) => index),
+      });
     },
   };
 }
