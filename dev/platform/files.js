@@ -3,8 +3,12 @@ const openCache = () => caches.open('podeIrPreview.files');
 
 const isDataUri = path => path.startsWith('data:');
 
-export async function writeBlob({directory, fileName, blob}) {
-  const path = `/files/${directory}/${encodeURIComponent(fileName)}`;
+function buildPath({directory, fileName}) {
+  return `/files/${directory}/${encodeURIComponent(fileName)}`;
+}
+
+export async function writeBlob({blob, ...destination}) {
+  const path = buildPath(destination);
   const cache = await openCache();
   await cache.put(path, new Response(blob));
   return path;
@@ -38,8 +42,10 @@ export const files = {
     return writeBlob({directory, fileName, blob: await response.blob()});
   },
 
-  writeTextFile({directory, fileName, text}) {
-    return writeBlob({directory, fileName, blob: new Blob([text])});
+  async getFileUri(destination) {
+    const cache = await openCache();
+    const response = await cache.match(buildPath(destination));
+    return response ? readDataUri(await response.blob()) : null;
   },
 
   async moveFile({path, directory, fileName}) {

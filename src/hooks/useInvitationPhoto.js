@@ -1,10 +1,27 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
+import uuid from 'react-native-uuid';
+import {getEventDraftDirectory} from '../utils/accountFiles';
+import {useUser} from './useAccount';
 import usePlatform from './usePlatform';
 
 /** Takes 'library' or 'camera'; its `data` is the result of `pickPhoto`. */
-export function usePickPhoto() {
-  const {photos} = usePlatform();
-  return useMutation({mutationFn: source => photos.pickPhoto(source)});
+export function usePickPhoto(eventId) {
+  const {photos, files} = usePlatform();
+  const userId = useUser()?.id;
+  return useMutation({
+    mutationFn: async source => {
+      const result = await photos.pickPhoto(source);
+      if (result.status !== 'picked') {
+        return result;
+      }
+      const destination = {
+        directory: getEventDraftDirectory(userId, eventId),
+        fileName: `${uuid.v4()}.jpg`,
+      };
+      await files.moveFile({path: result.uri, ...destination});
+      return {...result, uri: await files.getFileUri(destination)};
+    },
+  });
 }
 
 /** True once the cached file at `uri` is known to be gone. */

@@ -1,25 +1,45 @@
 import {useQuery} from '@tanstack/react-query';
-import {getMediaDataUri} from '../services/mediaService';
+import {downloadMedia, getSignatureDataUri} from '../services/mediaService';
+import {getEventDirectory} from '../utils/accountFiles';
+import usePlatform from './usePlatform';
 
 const MEDIA_RETENTION_MS = 60000;
 
-function usePrivateImage(mediaKey, mimeType) {
+function useMediaQuery(mediaKey, queryOptions) {
   return useQuery({
     queryKey: ['media', mediaKey],
-    queryFn: ({signal}) => getMediaDataUri(mediaKey, {mimeType, signal}),
     enabled: Boolean(mediaKey),
     // The content of a key never changes.
     staleTime: Infinity,
     gcTime: MEDIA_RETENTION_MS,
+    ...queryOptions,
   });
 }
 
-/** The organizer's own invitation, a draft's included, as a data URI. */
-export function useInviteImage(mediaKey) {
-  return usePrivateImage(mediaKey, 'image/jpeg');
+/**
+ * The URI of the organizer's own invitation, a draft's included. It is a file
+ * because `Image.getSize` rejects a data URI on Android.
+ */
+export function useInviteImage(eventId, mediaKey) {
+  const {files} = usePlatform();
+  const destination = {
+    directory: getEventDirectory(eventId),
+    fileName: `${mediaKey}.jpg`,
+  };
+  return useMediaQuery(mediaKey, {
+    networkMode: 'offlineFirst',
+    queryFn: async () => {
+      if (!(await files.getFileUri(destination))) {
+        await downloadMedia(mediaKey, {files, ...destination});
+      }
+      return files.getFileUri(destination);
+    },
+  });
 }
 
 /** A signature on one of the organizer's events, as a data URI. */
 export function useSignatureImage(mediaKey) {
-  return usePrivateImage(mediaKey, 'image/png');
+  return useMediaQuery(mediaKey, {
+    queryFn: ({signal}) => getSignatureDataUri(mediaKey, {signal}),
+  });
 }

@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import uuid from 'react-native-uuid';
-import {convertToPath} from './fileUri';
+import {convertToFileUri, convertToPath} from './fileUri';
 
 const DOWNLOAD_TIMEOUT_MS = 15000;
 
@@ -70,15 +70,14 @@ async function downloadFile({url, headers = {}, directory, fileName}) {
   }
 }
 
-async function writeTextFile({directory, fileName, text}) {
-  const path = await prepareDestination(directory, fileName);
-  await fs.writeFile(path, text, 'utf8');
-  return path;
+async function getFileUri({directory, fileName}) {
+  const path = getCachePath(`${directory}/${fileName}`);
+  return (await fileExists(path)) ? convertToFileUri(path) : null;
 }
 
 export const files = {
   downloadFile,
-  writeTextFile,
+  getFileUri,
   moveFile,
   fileExists,
   removeDirectory: directory => removePath(getCachePath(directory)),

@@ -9,6 +9,11 @@ const destination = {directory: 'account/1', fileName: 'invite.jpg'};
 const request = {url: 'https://podeir.example/media/key', ...destination};
 const getStoredFiles = () => Object.fromEntries(BlobUtil.contentByPath);
 
+function storeFile(content) {
+  BlobUtil.contentByPath.set('/tmp/source', content);
+  return files.moveFile({path: '/tmp/source', ...destination});
+}
+
 beforeEach(() => BlobUtil.reset());
 
 test('a download leaves only the named file', async () => {
@@ -39,7 +44,7 @@ test.each([401, 404, 500])(
 );
 
 test('a refused download keeps the earlier file', async () => {
-  const path = await files.writeTextFile({...destination, text: 'earlier'});
+  const path = await storeFile('earlier');
   BlobUtil.respond.mockResolvedValue({status: 500, body: 'error body'});
 
   await expect(files.downloadFile(request)).rejects.toThrow();
@@ -48,7 +53,7 @@ test('a refused download keeps the earlier file', async () => {
 });
 
 test('a move replaces the file at its destination', async () => {
-  await files.writeTextFile({...destination, text: 'earlier'});
+  await storeFile('earlier');
   BlobUtil.contentByPath.set('/tmp/new.jpg', 'newer');
 
   const path = await files.moveFile({path: '/tmp/new.jpg', ...destination});
@@ -57,7 +62,7 @@ test('a move replaces the file at its destination', async () => {
 });
 
 test('a move onto the same path keeps the file', async () => {
-  const path = await files.writeTextFile({...destination, text: 'content'});
+  const path = await storeFile('content');
 
   await files.moveFile({path, ...destination});
 
@@ -65,7 +70,7 @@ test('a move onto the same path keeps the file', async () => {
 });
 
 test('a move of a missing file keeps the file at its destination', async () => {
-  const path = await files.writeTextFile({...destination, text: 'earlier'});
+  const path = await storeFile('earlier');
 
   await expect(
     files.moveFile({path: '/tmp/missing', ...destination}),
@@ -80,8 +85,20 @@ test('fileExists takes a percent-encoded file URI', async () => {
   expect(await files.fileExists('file:///cache/5%C2%BA%20ano.jpg')).toBe(true);
 });
 
+test('a stored file has a file URI', async () => {
+  await storeFile('image');
+
+  expect(await files.getFileUri(destination)).toBe(
+    'file:///cache/account/1/invite.jpg',
+  );
+});
+
+test('a missing file has no URI', async () => {
+  expect(await files.getFileUri(destination)).toBeNull();
+});
+
 test('removing a directory removes the files under it', async () => {
-  await files.writeTextFile({...destination, text: 'content'});
+  await storeFile('content');
 
   await files.removeDirectory('account');
 

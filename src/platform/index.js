@@ -51,15 +51,16 @@ import {tokenStore} from './tokenStore';
 
 /**
  * Every file is in the app's cache, which the system may empty. A path is
- * opaque. `directory` is relative, such as "account/<eventId>"; an account's
- * files are all under "account". Writing replaces a file of the same name.
+ * opaque. `directory` is relative, such as "account/<eventId>"; see
+ * src/utils/accountFiles.js. Writing replaces a file of the same name.
  *
  * @typedef {{directory: string, fileName: string}} Destination
  *
  * @typedef {object} Files
  * @property {(request: Destination & {url: string, headers?: object}) => Promise<string>} downloadFile
  *   Rejects with `error.status` when the status is not 2xx.
- * @property {(file: Destination & {text: string}) => Promise<string>} writeTextFile
+ * @property {(file: Destination) => Promise<?string>} getFileUri The URI for an
+ *   Image or an upload; null when the file does not exist.
  * @property {(file: Destination & {path: string}) => Promise<string>} moveFile
  * @property {(pathOrUri: string) => Promise<boolean>} fileExists
  * @property {(directory: string) => Promise<void>} removeDirectory

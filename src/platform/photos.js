@@ -1,7 +1,7 @@
 import {SaveFormat} from 'expo-image-manipulator';
 import {Linking, Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {getByteCount} from './files';
+import {getByteCount, removePath} from './files';
 import {encodeWithinByteLimit, MAX_PHOTO_SIZE} from './photoEncoding';
 import {withResizedImage} from './resizedImage';
 
@@ -17,13 +17,27 @@ const STATUS_BY_ERROR_CODE = {
 };
 
 /** A small photo is encoded too, which removes its GPS position. */
-function encodePhoto(sourceUri) {
-  return withResizedImage(sourceUri, MAX_PHOTO_SIZE, image =>
-    encodeWithinByteLimit(async compress => {
-      const {uri} = await image.saveAsync({format: SaveFormat.JPEG, compress});
-      return {uri, byteCount: await getByteCount(uri)};
-    }),
-  );
+async function encodePhoto(sourceUri) {
+  // The picker's copy and each attempt are files in the app's cache.
+  const cachedUris = [sourceUri];
+  let photoUri;
+  try {
+    photoUri = await withResizedImage(sourceUri, MAX_PHOTO_SIZE, image =>
+      encodeWithinByteLimit(async compress => {
+        const {uri} = await image.saveAsync({
+          format: SaveFormat.JPEG,
+          compress,
+        });
+        cachedUris.push(uri);
+        return {uri, byteCount: await getByteCount(uri)};
+      }),
+    );
+    return photoUri;
+  } finally {
+    await Promise.all(
+      cachedUris.filter(uri => uri !== photoUri).map(removePath),
+    );
+  }
 }
 
 async function pickPhoto(source) {

@@ -19,6 +19,8 @@ function arrangePhoto(size, byteCountByQuality = {0.8: 300000}) {
   launchImageLibrary.mockResolvedValue({
     assets: [{uri: 'file:///source.heic'}],
   });
+  BlobUtil.reset();
+  BlobUtil.contentByPath.set('/source.heic', 'original');
   manipulator.decodedSize = size;
   manipulator.saveImage.mockReset().mockImplementation(async ({compress}) => {
     const path = `/cache/${compress}.jpg`;
@@ -51,6 +53,14 @@ test('a photo over 2 MB is encoded at a lower quality', async () => {
     status: 'picked',
     uri: 'file:///cache/0.6.jpg',
   });
+});
+
+test('only the returned photo stays in the cache', async () => {
+  arrangePhoto({width: 1600, height: 1600}, {0.8: 2000001, 0.6: 2000000});
+
+  await photos.pickPhoto('library');
+
+  expect([...BlobUtil.contentByPath.keys()]).toEqual(['/cache/0.6.jpg']);
 });
 
 test('a photo over 2 MB at every quality is rejected', async () => {

@@ -96,3 +96,27 @@ export async function sendRequest({isPublic, signal, headers, ...config}) {
     signal?.removeEventListener('abort', abortRequest);
   }
 }
+
+/**
+ * Saves the body of a GET request byte for byte.
+ * @param {string} url A server path.
+ * @param {{files: object, directory: string, fileName: string}} destination
+ *   `files` is `platform.files`.
+ * @returns {Promise<string>} The file's path.
+ * @throws {ApiError}
+ */
+export async function downloadToFile(url, {files, ...destination}) {
+  try {
+    return await files.downloadFile({
+      url: buildApiUrl(url),
+      headers: {
+        Authorization: `Bearer ${sessionToken}`,
+        'Accept-Language': api.defaults.headers.common['Accept-Language'],
+      },
+      ...destination,
+    });
+  } catch ({message, status}) {
+    const code = status ? 'unavailable' : 'network';
+    throw new ApiError({code, message, status});
+  }
+}

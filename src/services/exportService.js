@@ -1,5 +1,4 @@
-import {api, buildApiUrl, getSessionToken, sendRequest} from './api';
-import ApiError from './ApiError';
+import {downloadToFile, sendRequest} from './api';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -17,26 +16,7 @@ export function listSignedForms(eventId, responseIds, {signal} = {}) {
   });
 }
 
-/**
- * Saves the server's CSV byte for byte: decoding it as text would drop the
- * byte-order mark that Excel needs.
- * @param {{files: object, directory: string, fileName: string}} destination
- *   `files` is `platform.files`.
- * @returns {Promise<string>} The file's path.
- * @throws {ApiError}
- */
-export async function downloadResponsesCsv(eventId, {files, ...destination}) {
-  try {
-    return await files.downloadFile({
-      url: buildApiUrl(`/events/${eventId}/responses.csv`),
-      headers: {
-        Authorization: `Bearer ${getSessionToken()}`,
-        'Accept-Language': api.defaults.headers.common['Accept-Language'],
-      },
-      ...destination,
-    });
-  } catch ({message, status}) {
-    const code = status ? 'unavailable' : 'network';
-    throw new ApiError({code, message, status});
-  }
+/** Decoding the CSV as text would drop the byte-order mark that Excel needs. */
+export function downloadResponsesCsv(eventId, destination) {
+  return downloadToFile(`/events/${eventId}/responses.csv`, destination);
 }

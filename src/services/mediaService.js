@@ -1,5 +1,5 @@
 import {fromByteArray} from 'base64-js';
-import {buildApiUrl, sendRequest} from './api';
+import {buildApiUrl, downloadToFile, sendRequest} from './api';
 
 /**
  * Uploads an invitation as the organizer, or a signature for `eventCode`.
@@ -27,16 +27,21 @@ export function buildMediaUrl(mediaKey) {
   return buildApiUrl(`/media/${mediaKey}`);
 }
 
+/** Saves media as a file; `destination` is that of `downloadToFile`. */
+export function downloadMedia(mediaKey, destination) {
+  return downloadToFile(`/media/${mediaKey}`, destination);
+}
+
 /**
- * Downloads private media as a data URI, which keeps it out of the native image
+ * Downloads a signature as a data URI, which keeps it out of the native image
  * cache: that cache would outlive sign-out.
  * @returns {Promise<string>}
  */
-export async function getMediaDataUri(mediaKey, {mimeType, signal}) {
+export async function getSignatureDataUri(mediaKey, {signal}) {
   const buffer = await sendRequest({
     url: `/media/${mediaKey}`,
     responseType: 'arraybuffer',
     signal,
   });
-  return `data:${mimeType};base64,${fromByteArray(new Uint8Array(buffer))}`;
+  return `data:image/png;base64,${fromByteArray(new Uint8Array(buffer))}`;
 }

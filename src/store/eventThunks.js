@@ -1,7 +1,8 @@
 import {eventKeys} from '../hooks/queryKeys';
 import ApiError from '../services/ApiError';
-import {getEventDirectory} from '../utils/accountFiles';
+import {getEventDirectory, getEventDraftDirectory} from '../utils/accountFiles';
 import {eventRemoved} from './actions';
+import {selectUser} from './sessionSlice';
 
 /** Removes a deleted event's cached data and files from the device. */
 export function removeEventData(eventId) {
@@ -20,6 +21,10 @@ export function removeEventData(eventId) {
       query.setState({status: 'error', data: undefined, error});
     }
     dispatch(eventRemoved(eventId));
-    await platform.files.removeDirectory(getEventDirectory(eventId));
+    const userId = selectUser(getState())?.id;
+    await Promise.all([
+      platform.files.removeDirectory(getEventDirectory(eventId)),
+      platform.files.removeDirectory(getEventDraftDirectory(userId, eventId)),
+    ]);
   };
 }

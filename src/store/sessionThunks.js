@@ -1,4 +1,5 @@
 import {setSessionToken} from '../services/api';
+import {getDraftsDirectory} from '../utils/accountFiles';
 import {sessionEnded} from './actions';
 import {selectUser, sessionStarted} from './sessionSlice';
 
@@ -21,7 +22,12 @@ export function endSession(reason) {
     }
     setSessionToken(null);
     dispatch(sessionEnded({userId: user.id, reason}));
-    await Promise.all([platform.tokenStore.clearToken(), accountCache.erase()]);
+    await Promise.all([
+      platform.tokenStore.clearToken(),
+      accountCache.erase(),
+      reason !== 'expired' &&
+        platform.files.removeDirectory(getDraftsDirectory(user.id)),
+    ]);
   };
 }
 

@@ -28,12 +28,19 @@ function createFiles() {
       return storeFile(target, content);
     },
     fileExists: async path => contents.has(path),
+    async getFileUri({directory, fileName}) {
+      const path = `${directory}/${fileName}`;
+      return contents.has(path) ? path : null;
+    },
     async removeDirectory(directory) {
       [...contents.keys()]
         .filter(path => path.startsWith(`${directory}/`))
         .forEach(path => contents.delete(path));
     },
-    createUploadPart: async ({uri}) => (await fetch(uri)).blob(),
+    createUploadPart: async ({uri, mimeType}) =>
+      uri.startsWith('data:')
+        ? (await fetch(uri)).blob()
+        : new Blob([contents.get(uri)], {type: mimeType}),
   };
 }
 
@@ -75,9 +82,9 @@ export function createTestPlatform() {
     },
     files,
     photos: {
-      pickPhoto: jest.fn().mockResolvedValue({
-        status: 'picked',
-        uri: `data:image/jpeg;base64,${INVITATION_JPEG.toString('base64')}`,
+      pickPhoto: jest.fn(async () => {
+        files.contents.set('picked.jpg', INVITATION_JPEG);
+        return {status: 'picked', uri: 'picked.jpg'};
       }),
       openSettings: jest.fn(),
     },

@@ -5,3 +5,15 @@ export const ACCOUNT_DIRECTORY = 'account';
 export function getEventDirectory(eventId) {
   return `${ACCOUNT_DIRECTORY}/${eventId}`;
 }
+
+/**
+ * The `platform.files` directory of photos picked for unsaved input. Like that
+ * input, it outlives an expired session but not a sign-out.
+ */
+export function getDraftsDirectory(userId) {
+  return `drafts/${userId}`;
+}
+
+export function getEventDraftDirectory(userId, eventId) {
+  return `${getDraftsDirectory(userId)}/${eventId}`;
+}

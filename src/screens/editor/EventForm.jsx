@@ -81,7 +81,7 @@ export default function EventForm({
         {!event && <TemplatePicker formik={draft.formik} />}
         <TermsSection form={form} />
         <ScheduleSection form={form} savedDate={draft.base.values.date} />
-        <InvitationSection form={form} />
+        <InvitationSection eventId={draft.eventId} form={form} />
         <AnswersSection form={form} isReopening={focusField === 'deadline'} />
         <QuestionsSection form={form} />
       </ScrollContent>

@@ -53,14 +53,14 @@ function PickProblemNotice({pickPhoto}) {
   );
 }
 
-export default function InvitationSection({form}) {
+export default function InvitationSection({eventId, form}) {
   const styles = useStyles();
   const {t} = useTranslation('editor');
-  const pickPhoto = usePickPhoto();
+  const pickPhoto = usePickPhoto(eventId);
   const {key, uri} = form.values.invitation;
   const isFileMissing = useIsFileMissing(uri);
   const localUri = isFileMissing ? null : uri;
-  const storedImage = useInviteImage(localUri ? null : key);
+  const storedImage = useInviteImage(eventId, localUri ? null : key);
   const hasInvitation = Boolean(key || uri);
   const error =
     isFileMissing && !key

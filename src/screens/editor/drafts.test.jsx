@@ -1,10 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
+  addPhoto,
   chooseMenuItem,
   openDetail,
   openEditor,
   openNewEvent,
   saveEvent,
+  waitForDetail,
 } from '../../testing/editor';
 import {fill, press, pressInModal, server} from '../../testing/renderApp';
 
@@ -63,6 +65,31 @@ test('the draft survives an expired session', async () => {
   const organizer = await typeUntilSessionExpires();
   await signIn(organizer.user.email);
   expect(await reopenNewEvent()).toHaveDisplayValue('Museum');
+});
+
+test('a picked photo survives an expired session', async () => {
+  const {organizer, platform} = await openNewEvent();
+  await addPhoto(platform);
+  await organizer.request('POST', '/auth/sign-out');
+  await screen.findByText('Your session has ended');
+  await signIn(organizer.user.email);
+  await reopenNewEvent();
+  await press('Save');
+  await waitForDetail();
+  const {events} = await server.send('GET', '/events', {
+    token: await platform.tokenStore.getToken(),
+  });
+  expect(events[0].inviteImageKey).not.toBeNull();
+});
+
+test('signing out removes a picked photo from the device', async () => {
+  const {platform} = await openNewEvent();
+  await addPhoto(platform);
+  await press('Back');
+  await press('Settings', 'tab');
+  await press('Sign out');
+  await pressInModal('Sign out');
+  await waitFor(() => expect(platform.files.contents.size).toBe(0));
 });
 
 test('another account does not get the draft of an expired session', async () => {

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import {device} from '../../testing/device';
 import {INVITATION_JPEG} from '../../testing/media';
 import {
@@ -161,4 +162,37 @@ test('the actions that need the server are disabled offline', async () => {
   for (const name of ['Close responses', 'Duplicate', 'Delete']) {
     expect(await screen.findByRole('button', {name})).toBeDisabled();
   }
+});
+
+describe('the invitation', () => {
+  let event;
+  let app;
+
+  beforeEach(async () => {
+    // Android's implementation rejects every data URI.
+    jest
+      .spyOn(Image, 'getSize')
+      .mockImplementation((uri, onSuccess, onFailure) =>
+        uri.startsWith('data:') ? onFailure() : onSuccess(1200, 1600),
+      );
+    const inviteImageKey = await organizer.uploadInvitation();
+    event = await organizer.publishEvent({inviteImageKey});
+    app = await openEvent(event);
+  });
+
+  const findInvitation = () =>
+    screen.findByRole('button', {name: 'View the invitation'});
+
+  test('is shown on Android', async () => {
+    expect(await findInvitation()).toBeOnTheScreen();
+  });
+
+  test('is downloaded once, across a restart', async () => {
+    await findInvitation();
+    const downloadFile = jest.spyOn(app.platform.files, 'downloadFile');
+    await app.restart();
+    await press(new RegExp(event.title));
+    await findInvitation();
+    expect(downloadFile).not.toHaveBeenCalled();
+  });
 });

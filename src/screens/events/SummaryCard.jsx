@@ -15,7 +15,7 @@ import EventHeading from './EventHeading';
 export default function SummaryCard({event}) {
   const styles = useStyles();
   const {t} = useTranslation('events');
-  const inviteImage = useInviteImage(event.inviteImageKey);
+  const inviteImage = useInviteImage(event.id, event.inviteImageKey);
   const deadlineLabel =
     event.deadline &&
     t('detail.deadline', {
