@@ -1,4 +1,4 @@
-import QRCode from 'qrcode';
+import {buildQrCodePath} from '../../utils/qrCode';
 import {escapeHtml} from './html';
 import {createGraphic} from './rows';
 
@@ -47,12 +47,7 @@ export function createPngImage(base64, height) {
 }
 
 export function createQrCode(text, size) {
-  const {modules} = QRCode.create(text);
-  const path = Array.from(modules.data, (isDark, index) =>
-    isDark
-      ? `M${index % modules.size} ${Math.floor(index / modules.size)}h1v1h-1z`
-      : '',
-  ).join('');
+  const {path, moduleCount} = buildQrCodePath(text);
   const content = `<path d="${path}" shape-rendering="crispEdges"/>`;
-  return createSvg({content, viewBoxSize: modules.size, size});
+  return createSvg({content, viewBoxSize: moduleCount, size});
 }

@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Square2StackIcon from 'react-native-heroicons/outline/Square2StackIcon';
-import QRCode from 'react-native-qrcode-svg';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import QrCode from '../../components/QrCode';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
 import {createStyles, useTheme} from '../../theme';
@@ -17,12 +17,7 @@ function LinkQrCode({url, size}) {
   const {colors} = useTheme();
   return (
     <View aria-hidden style={[styles.qrCode, {padding: size / 14}]}>
-      <QRCode
-        value={url}
-        size={size}
-        color={colors.ink}
-        backgroundColor={colors.paper}
-      />
+      <QrCode value={url} size={size} color={colors.ink} />
     </View>
   );
 }
