@@ -13,21 +13,29 @@ export function getAnswer(response) {
 
 // A filter's value is one of these keys, so `5º B` and `5B` are one class.
 const KEY_GETTERS = {
-  answer: getAnswer,
-  transport: response => normalizeText(response.transport ?? ''),
-  className: response => getClassKey(response.className),
+  transport: label => normalizeText(label ?? ''),
+  className: getClassKey,
 };
 
+/** Normalizes each distinct label once, because thousands of rows share a few. */
+function filterByLabel(responses, field, key) {
+  if (key === null) {
+    return responses;
+  }
+  const labels = [...new Set(responses.map(response => response[field]))];
+  const matchingLabels = labels.filter(
+    label => KEY_GETTERS[field](label) === key,
+  );
+  return responses.filter(response => matchingLabels.includes(response[field]));
+}
+
 /** Keeps the responses that match every filter whose value is not null. */
-export function filterResponses(responses, filters) {
-  const activeFilters = Object.entries(filters).filter(
-    ([, value]) => value !== null,
-  );
-  return responses.filter(response =>
-    activeFilters.every(
-      ([field, value]) => KEY_GETTERS[field](response) === value,
-    ),
-  );
+export function filterResponses(responses, {answer, transport, className}) {
+  const byTransport = filterByLabel(responses, 'transport', transport);
+  const byClass = filterByLabel(byTransport, 'className', className);
+  return answer === null
+    ? byClass
+    : byClass.filter(response => getAnswer(response) === answer);
 }
 
 /** Runs on each keystroke, so it normalizes only `query`. */
@@ -45,7 +53,7 @@ export function listFilterOptions(field, labels, responses) {
   const responseLabels = responses.map(response => response[field]);
   const options = new Map();
   for (const label of new Set([...labels, ...responseLabels])) {
-    const value = KEY_GETTERS[field]({[field]: label});
+    const value = KEY_GETTERS[field](label);
     if (label !== null && !options.has(value)) {
       options.set(value, {value, label});
     }
