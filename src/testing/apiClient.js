@@ -155,6 +155,7 @@ export function createApiClient(baseUrl, {listMail} = {}) {
 
   return {
     send,
+    uploadMedia,
     readSignInCode,
     createOrganizer,
     createOrganizerClient,

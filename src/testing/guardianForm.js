@@ -23,7 +23,9 @@ export async function openPublishedEvent(overrides) {
 /** Chooses `option` on the wheel of the picker labelled `label`. */
 export async function pickOption(label, option) {
   await press(new RegExp(`^${label}`));
-  const wheel = within(await screen.findByTestId('modal')).getByLabelText(label);
+  const wheel = within(await screen.findByTestId('modal')).getByLabelText(
+    label,
+  );
   fireEvent(wheel, 'valueChange', option);
   await pressInModal('Done');
 }

@@ -51,7 +51,7 @@ export async function startReleaseServer(settings) {
   const smtpServer = await startSmtpServer();
   const address = `127.0.0.1:${await findFreePort()}`;
   const executable = path.join(directory, 'podeir-server');
-  const serverProcess = await startServerProcess(executable, [], {
+  const options = {
     cwd: directory,
     env: {
       DATABASE_URL: 'sqlite://podeir.db',
@@ -62,10 +62,16 @@ export async function startReleaseServer(settings) {
       MAIL_FROM: 'Pode Ir <podeir@school.example>',
       ...settings,
     },
-  });
+  };
+  let serverProcess = await startServerProcess(executable, [], options);
   return {
-    ...serverProcess,
+    url: serverProcess.url,
     ...createApiClient(serverProcess.url, {listMail: smtpServer.listMail}),
+    getPid: () => serverProcess.pid,
+    async restart() {
+      await serverProcess.stop();
+      serverProcess = await startServerProcess(executable, [], options);
+    },
     async stop() {
       await serverProcess.stop();
       await smtpServer.stop();
