@@ -92,6 +92,7 @@ async fn store_paper_answer(
         source: ResponseSource::Paper,
         signature: None,
         roster_entry_id: answer.roster_entry_id,
+        corrected: None,
         signed_at: now,
         request_hash,
         client,

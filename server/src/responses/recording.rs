@@ -37,6 +37,8 @@ pub(super) struct NewResponse {
     pub signature: Option<Signature>,
     /// Set only on paper.
     pub roster_entry_id: Option<RosterEntryId>,
+    /// The response that this one replaces.
+    pub corrected: Option<Response>,
     pub signed_at: DateTime<Utc>,
     pub request_hash: String,
     pub client: Client,
@@ -114,8 +116,9 @@ pub(super) async fn record_response(
     } = new_response;
     let class_name = form.class_name.as_deref();
     let participant_key = build_participant_key(&form.participant_name, class_name);
-    let phone = form.guardian_phone.as_ref();
-    let named_id = assign_participant(connection, event.id, &participant_key, phone).await?;
+    let corrected = new_response.corrected.as_ref();
+    let named_id =
+        assign_participant(connection, &event, &form, &participant_key, corrected).await?;
     let participant_id = match new_response.roster_entry_id {
         Some(entry_id) => {
             assign_roster_participant(connection, &event, entry_id, named_id, class_name).await?

@@ -11,7 +11,7 @@ use super::receipts::generate_receipt_token;
 use super::recording::{
     NewResponse, RecordedResponse, Signature, find_replayed_request, hash_json, record_response,
 };
-use super::{Answers, Client, Receipt, ResponseId, ResponseSource, queries};
+use super::{Answers, Client, Receipt, Response, ResponseId, ResponseSource, queries};
 use crate::error::{ApiError, ApiResult, FieldErrorCode, FieldErrors};
 use crate::events::{EventDetails, EventId, resolve_event_code};
 use crate::media::{self, MediaKey};
@@ -124,9 +124,10 @@ async fn store_submission(
     let (form, signature_key) = submission.validate(&event.details)?;
 
     let signature = attach_signature(connection, signature_key, event.id, now).await?;
-    if let Some(token) = &submission.replaces_receipt_token {
-        void_corrected_response(connection, event.id, token).await?;
-    }
+    let corrected = match &submission.replaces_receipt_token {
+        Some(token) => Some(void_corrected_response(connection, event.id, token).await?),
+        None => None,
+    };
     let receipt_token = signature.receipt_token.clone();
     let new_response = NewResponse {
         id: submission.id,
@@ -134,6 +135,7 @@ async fn store_submission(
         source: submission.source,
         signature: Some(signature),
         roster_entry_id: None,
+        corrected,
         signed_at: now,
         request_hash,
         client,
@@ -205,7 +207,7 @@ async fn void_corrected_response(
     connection: &mut SqliteConnection,
     event_id: EventId,
     receipt_token: &str,
-) -> ApiResult<()> {
+) -> ApiResult<Response> {
     let corrected = queries::find_response_by_receipt_token(connection, receipt_token)
         .await?
         .filter(|response| response.event_id == event_id)
@@ -216,7 +218,8 @@ async fn void_corrected_response(
             FieldErrorCode::LimitReached,
         ));
     }
-    Ok(queries::void_response(connection, corrected.id, None).await?)
+    queries::void_response(connection, corrected.id, None).await?;
+    Ok(corrected)
 }
 
 fn build_receipt(

@@ -1,4 +1,5 @@
 mod consent;
+mod corrections;
 mod csv_export;
 mod merging;
 mod ownership;
