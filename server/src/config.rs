@@ -1,8 +1,10 @@
 //! Settings, read from environment variables or the flags of the same name.
 
 use std::net::IpAddr;
+use std::num::{NonZeroU16, ParseIntError};
 use std::path::PathBuf;
 use std::str::FromStr;
+use std::time::Duration;
 
 use anyhow::{Context, ensure};
 use url::Url;
@@ -56,6 +58,12 @@ pub struct Config {
     #[arg(long, env)]
     pub trusted_proxies: Option<TrustedProxies>,
 
+    /// Seconds for a request's headers, and as many again for its body and its reply
+    // The default allows a 2 MB upload over a slow mobile link.
+    #[arg(long = "request-timeout-seconds", env = "REQUEST_TIMEOUT_SECONDS")]
+    #[arg(value_name = "REQUEST_TIMEOUT_SECONDS", default_value = "60", value_parser = parse_seconds)]
+    pub request_timeout: Duration,
+
     #[command(flatten)]
     pub app_links: AppLinkConfig,
 
@@ -81,6 +89,11 @@ impl Config {
         );
         Ok(())
     }
+}
+
+fn parse_seconds(text: &str) -> Result<Duration, ParseIntError> {
+    let seconds: NonZeroU16 = text.parse()?;
+    Ok(Duration::from_secs(seconds.get().into()))
 }
 
 fn get_default_assets_directory() -> PathBuf {

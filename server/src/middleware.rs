@@ -1,6 +1,6 @@
 //! What applies to every request: the timeout, the default headers and the log line.
 
-use std::time::{Duration, Instant};
+use std::time::Instant;
 
 use axum::extract::{MatchedPath, Request, State};
 use axum::http::{HeaderName, HeaderValue, header};
@@ -9,9 +9,6 @@ use axum::response::{IntoResponse, Response};
 
 use crate::error::ApiError;
 use crate::state::AppState;
-
-/// Covers reading the body too, so it allows a 2 MB upload over a slow mobile link.
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// A handler overrides one of these by setting the header itself.
 const DEFAULT_HEADERS: [(HeaderName, HeaderValue); 5] = [
@@ -46,7 +43,7 @@ pub async fn guard_request(
     // Only the route's pattern is logged: a real path can hold a receipt token.
     let route = request.extensions().get::<MatchedPath>().cloned();
 
-    let mut response = tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
+    let mut response = tokio::time::timeout(state.config.request_timeout, next.run(request))
         .await
         .unwrap_or_else(|_| ApiError::Unavailable.into_response());
 

@@ -1,16 +1,15 @@
 //! The life cycle of the process, shared by every entry point.
 
 use std::io::IsTerminal;
-use std::net::SocketAddr;
 use std::time::Duration;
 
 use axum::Router;
-use axum::serve::ListenerExt;
 use futures_util::FutureExt;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
 
+use crate::connections::serve_connections;
 use crate::jobs;
 use crate::state::AppState;
 
@@ -33,22 +32,16 @@ pub async fn serve(listener: TcpListener, router: Router, state: AppState) -> an
     let mut scheduler = jobs::start_scheduler(&state).await?;
     println!("Listening on http://{}", listener.local_addr()?);
 
-    let listener = listener.tap_io(|stream| {
-        stream.set_nodelay(true).ok();
-    });
-    let service = router.into_make_service_with_connect_info::<SocketAddr>();
     let serve_and_drain = async {
-        axum::serve(listener, service)
-            .with_graceful_shutdown(shutdown_signal.clone())
-            .await?;
+        let header_timeout = state.config.request_timeout;
+        serve_connections(listener, router, header_timeout, shutdown_signal.clone()).await;
         state.outbox.wait_until_empty().await;
-        anyhow::Ok(())
     };
     let deadline = shutdown_signal
         .clone()
         .then(|()| tokio::time::sleep(SHUTDOWN_TIMEOUT));
     tokio::select! {
-        result = serve_and_drain => result?,
+        () = serve_and_drain => {}
         () = deadline => tracing::warn!("requests or mail were unfinished after {SHUTDOWN_TIMEOUT:?}"),
     }
 

@@ -17,5 +17,6 @@ mod sign_in;
 mod sign_in_limits;
 mod social_login;
 mod storage_failures;
+mod timeouts;
 mod websocket;
 mod writes;

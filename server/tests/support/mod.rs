@@ -12,12 +12,14 @@ pub mod trip;
 use std::net::SocketAddr;
 use std::path::PathBuf;
 use std::sync::Arc;
+use std::time::Duration;
 
 use axum::Router;
 use axum::http::Method;
 use clap::Parser;
 use podeir_server::auth::{CurrentUser, EmailAddress, UserId, sessions};
 use podeir_server::config::Config;
+use podeir_server::connections::serve_connections;
 use podeir_server::database::Database;
 use podeir_server::router::build_router;
 use podeir_server::state::AppState;
@@ -140,11 +142,13 @@ impl TestApp {
     pub async fn listen(&self) -> SocketAddr {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let address = listener.local_addr().unwrap();
-        let service = self
-            .router
-            .clone()
-            .into_make_service_with_connect_info::<SocketAddr>();
-        tokio::spawn(async { axum::serve(listener, service).await });
+        let header_timeout = Duration::from_secs(60);
+        tokio::spawn(serve_connections(
+            listener,
+            self.router.clone(),
+            header_timeout,
+            std::future::pending(),
+        ));
         address
     }
 
