@@ -3,6 +3,7 @@ import {
   buildContext,
   buildEvent,
   buildParticipant,
+  buildQuestion,
   buildSignedForm,
 } from '../testing/documentData';
 import {buildBlankForm} from './blankForm';
@@ -72,6 +73,18 @@ test('markup in any field stays text', () => {
   ].join('');
   expect(html).toContain('&lt;script&gt;');
   expect(html).not.toContain(markup);
+});
+
+test('a list prints an answer under the wording that the guardian saw', () => {
+  const question = buildQuestion('May go home alone?', {type: 'yesno'});
+  const earlier = {question: {...question, label: 'Photos?'}, answer: 'yes'};
+  const data = {
+    event: buildEvent({questions: [question]}),
+    participants: [buildParticipant({earlierAnswers: [earlier]})],
+    questions: [question],
+  };
+  const {html} = buildParticipantList('busList', data, buildContext());
+  expect(html.replace(/<[^>]*>|\s/g, '')).toContain('—“Photos?”Yes');
 });
 
 test('a converter with its own padding gets no page margin', () => {

@@ -68,18 +68,25 @@ function createGuardianColumn({isStacked}, t) {
   };
 }
 
+/** An answer to an earlier wording of `question` is printed under that wording. */
+function listAnswerItems({answers, earlierAnswers}, question, t) {
+  const earlierItems = earlierAnswers
+    .filter(earlier => earlier.question.id === question.id)
+    .flatMap(earlier => [
+      createText('caption', `“${earlier.question.label}”`),
+      createText('small', formatAnswer(earlier.question, earlier.answer, t)),
+    ]);
+  const currentText = (answers[question.id] ?? [NO_ANSWER])
+    .map(answer => formatAnswer(question, answer, t))
+    .join(' / ');
+  return [createText('small', currentText), ...earlierItems];
+}
+
 function listQuestionColumns(questions, t) {
-  const createAnswerText = ({answers}, question) =>
-    createText(
-      'small',
-      (answers[question.id] ?? [NO_ANSWER])
-        .map(answer => formatAnswer(question, answer, t))
-        .join(' / '),
-    );
   if (questions.length <= MAX_QUESTION_COLUMN_COUNT) {
     return questions.map(question => ({
       title: question.label,
-      listItems: ({participant}) => [createAnswerText(participant, question)],
+      listItems: ({participant}) => listAnswerItems(participant, question, t),
     }));
   }
   return [
@@ -89,7 +96,7 @@ function listQuestionColumns(questions, t) {
       listItems: ({participant}) =>
         questions.flatMap(question => [
           createText('caption', question.label),
-          createAnswerText(participant, question),
+          ...listAnswerItems(participant, question, t),
         ]),
     },
   ];

@@ -72,6 +72,7 @@ export function buildParticipant(overrides) {
     answers: {},
     hasOutdatedEventDetails: false,
     hasPaperResponse: false,
+    earlierAnswers: [],
     similarDeclinedParticipants: [],
     ...overrides,
   };

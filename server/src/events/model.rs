@@ -8,7 +8,7 @@ use super::TimeOfDay;
 use crate::auth::UserId;
 use crate::config::PublicUrl;
 use crate::media::MediaKey;
-use crate::text::EventCode;
+use crate::text::{EventCode, normalize_text};
 
 crate::define_id!(EventId);
 
@@ -51,6 +51,15 @@ pub struct Question {
     #[serde(default)]
     #[schema(required)]
     pub required: bool,
+}
+
+impl Question {
+    /// Whether an answer to `other` also answers this question. Case and punctuation may differ.
+    pub fn has_same_wording(&self, other: &Self) -> bool {
+        self.id == other.id
+            && self.question_type == other.question_type
+            && normalize_text(&self.label) == normalize_text(&other.label)
+    }
 }
 
 /// The fields that the organizer edits.

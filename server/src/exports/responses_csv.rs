@@ -110,11 +110,8 @@ fn list_question_columns<'a>(
         .collect();
     for version in terms_versions.iter().rev() {
         for question in &version.terms.questions {
-            let is_same_question = |column: &&mut QuestionColumn| {
-                column.question.id == question.id
-                    && column.question.question_type == question.question_type
-                    && normalize_text(&column.question.label) == normalize_text(&question.label)
-            };
+            let is_same_question =
+                |column: &&mut QuestionColumn| column.question.has_same_wording(question);
             match columns.iter_mut().find(is_same_question) {
                 Some(column) => column.versions.push(version.version),
                 None => columns.push(QuestionColumn {

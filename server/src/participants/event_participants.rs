@@ -54,6 +54,15 @@ impl EventParticipants {
             .position(|group| group.id == participant_id)
     }
 
+    /// Returns every name and class that the child is known by, that of its roster entry included.
+    pub fn iter_identities(&self, group_index: usize) -> impl Iterator<Item = &Identity> {
+        let typed_identities = &self.groups[group_index].identities;
+        let entry_identity = self.matches.entry_indexes[group_index]
+            .map(|entry_index| &self.entry_identities[entry_index])
+            .filter(|identity| !typed_identities.contains(identity));
+        typed_identities.iter().chain(entry_identity)
+    }
+
     pub fn find_entry_index(&self, entry_id: RosterEntryId) -> Option<usize> {
         self.entries.iter().position(|entry| entry.id == entry_id)
     }

@@ -1,5 +1,6 @@
 //! The children behind an event's responses: their consent, and their place on the roster.
 
+mod answers;
 mod changes;
 mod consent;
 mod event_participants;
@@ -18,7 +19,9 @@ use sqlx::SqliteConnection;
 pub use self::changes::{merge_participants, select_response, set_roster_entry, split_response};
 pub use self::consent::{ConflictKind, ConsentStatus};
 use self::event_participants::EventParticipants;
-pub use self::model::{Guardian, Participant, ParticipantList, ParticipantReference};
+pub use self::model::{
+    EarlierAnswer, Guardian, Participant, ParticipantList, ParticipantReference,
+};
 pub use self::roster_links::assign_roster_participant;
 pub use self::routes::routes;
 use crate::error::ApiResult;

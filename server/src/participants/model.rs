@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{ConflictKind, ConsentStatus};
+use crate::events::Question;
 use crate::responses::{ParticipantId, ResponseId};
 use crate::roster::{RosterEntry, RosterEntryId};
 use crate::text::PhoneNumber;
@@ -38,9 +39,11 @@ pub struct Participant {
     /// The response that the organizer selected to resolve a conflict.
     #[schema(required)]
     pub selected_response_id: Option<ResponseId>,
-    /// The distinct answers of every response, by question id.
+    /// The distinct answers to the current questions, by question id.
     #[schema(value_type = BTreeMap<String, Vec<String>>)]
     pub answers: BTreeMap<Uuid, Vec<String>>,
+    /// The distinct answers to questions that have since been reworded or removed.
+    pub earlier_answers: Vec<EarlierAnswer>,
     /// The date, times or location changed after the selected response, or else the newest.
     pub has_outdated_event_details: bool,
     pub has_paper_response: bool,
@@ -66,4 +69,11 @@ pub struct ParticipantReference {
     pub participant_name: String,
     #[schema(required)]
     pub class_name: Option<String>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct EarlierAnswer {
+    /// As the guardian saw it.
+    pub question: Question,
+    pub answer: String,
 }

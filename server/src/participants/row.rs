@@ -1,9 +1,8 @@
 //! Builds the rows that the attendance, bus and waiting lists are made from.
 
-use std::collections::{BTreeMap, HashSet};
+use std::collections::HashSet;
 
-use uuid::Uuid;
-
+use super::answers::RewordedQuestions;
 use super::consent::Consent;
 use super::event_participants::{EventParticipants, ResponseGroup, list_candidates};
 use super::identity::{CurrentClasses, Identity};
@@ -18,6 +17,7 @@ use crate::text::{build_sort_key, normalize_text};
 struct RowContext<'a> {
     selected_response_ids: &'a HashSet<ResponseId>,
     outdated_versions: HashSet<u32>,
+    reworded_questions: RewordedQuestions<'a>,
     classes: CurrentClasses,
 }
 
@@ -36,6 +36,7 @@ pub fn build_participant_list(
     let context = RowContext {
         selected_response_ids,
         outdated_versions: find_outdated_versions(terms_versions),
+        reworded_questions: RewordedQuestions::new(terms_versions),
         classes: CurrentClasses::new(event_classes),
     };
     let suggestions =
@@ -59,7 +60,8 @@ pub fn build_participant_list(
             .collect();
         rows.push(row);
     }
-    for (authorized_index, declined_index) in find_similar_declines(groups, &rows, &context.classes)
+    for (authorized_index, declined_index) in
+        find_similar_declines(participants, &rows, &context.classes)
     {
         let declined = &rows[declined_index];
         let reference = ParticipantReference {
@@ -126,6 +128,7 @@ fn build_row(group: &ResponseGroup, context: &RowContext) -> Participant {
         .max_by_key(|&index| group.identities[index].name.len())
         .unwrap_or(0);
 
+    let answers = context.reworded_questions.collect_answers(responses);
     Participant {
         id: group.id,
         participant_name: responses[name_index].participant_name.clone(),
@@ -139,7 +142,8 @@ fn build_row(group: &ResponseGroup, context: &RowContext) -> Participant {
         guardians: list_guardians(responses),
         response_ids: responses.iter().map(|response| response.id).collect(),
         selected_response_id: selected.map(|response| response.id),
-        answers: collect_answers(responses),
+        answers: answers.current,
+        earlier_answers: answers.earlier,
         has_outdated_event_details: context
             .outdated_versions
             .contains(&deciding_responses[0].terms_version),
@@ -195,22 +199,4 @@ fn list_guardians(responses: &[ValidResponse]) -> Vec<Guardian> {
             phone: response.guardian_phone.clone(),
         })
         .collect()
-}
-
-/// Includes responses that a selection overrides, so that an allergy is never dropped.
-fn collect_answers(responses: &[ValidResponse]) -> BTreeMap<Uuid, Vec<String>> {
-    let mut seen = HashSet::new();
-    let mut answers: BTreeMap<Uuid, Vec<String>> = BTreeMap::new();
-    for (question_id, answer) in responses
-        .iter()
-        .flat_map(|response| response.answers.iter())
-    {
-        if seen.insert((question_id, answer.to_lowercase())) {
-            answers
-                .entry(*question_id)
-                .or_default()
-                .push(answer.clone());
-        }
-    }
-    answers
 }

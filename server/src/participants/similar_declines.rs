@@ -1,15 +1,15 @@
 //! Finds authorized children who may also have been declined under another spelling.
 
-use super::event_participants::ResponseGroup;
+use super::event_participants::EventParticipants;
 use super::identity::{CurrentClasses, Identity};
 use super::similar_names::SimilarNameIndex;
 use super::{ConflictKind, ConsentStatus, Participant};
 
 const MAX_DECLINES_PER_PARTICIPANT: usize = 5;
 
-/// Returns pairs of indexes into `groups` and `rows`: an authorized child and a similar declined one.
+/// Returns pairs of indexes into `rows`: an authorized child and a similar declined one.
 pub fn find_similar_declines(
-    groups: &[ResponseGroup],
+    participants: &EventParticipants,
     rows: &[Participant],
     classes: &CurrentClasses,
 ) -> Vec<(usize, usize)> {
@@ -21,9 +21,8 @@ pub fn find_similar_declines(
     let declines: Vec<(usize, &Identity)> = declined_indexes
         .into_iter()
         .flat_map(|index| {
-            groups[index]
-                .identities
-                .iter()
+            participants
+                .iter_identities(index)
                 .map(move |identity| (index, identity))
         })
         .collect();
@@ -33,7 +32,7 @@ pub fn find_similar_declines(
     let mut pairs = Vec::new();
     for authorized_index in authorized_indexes {
         let mut similar_indexes = Vec::new();
-        for identity in &groups[authorized_index].identities {
+        for identity in participants.iter_identities(authorized_index) {
             let may_share_class =
                 |index: usize| classes.may_share_class(identity, declines[index].1);
             let similar_declines = name_index.find_similar(&identity.name, may_share_class);

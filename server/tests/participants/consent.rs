@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 
-use crate::support::trip::{ALLERGY_QUESTION_ID, BUS, CAR, Trip, pluck};
+use crate::support::trip::{ALLERGY_QUESTION_ID, BUS, CAR, PHOTO_QUESTION_ID, Trip, pluck};
 
 #[tokio::test]
 async fn participants_are_in_portuguese_name_order() {
@@ -216,6 +216,55 @@ async fn a_similar_decline_is_noted_across_a_renamed_class() {
     assert_eq!(
         list_similar_declines(&trip, &response_id).await,
         ["Ana Souza"]
+    );
+}
+
+#[tokio::test]
+async fn a_decline_is_compared_under_the_name_and_class_of_its_roster_entry() {
+    let trip = Trip::publish().await;
+    let entries = trip.paste_roster("Ana Clara de Souza;5B").await;
+    let decline = json!({"authorized": false, "className": "4A"});
+    let decline_id = trip.sign("Aninha", decline).await;
+    trip.link_to_entry(&decline_id, &entries[0]["id"]).await;
+    let response_id = trip.authorize("Ana Souza").await;
+    assert_eq!(
+        list_similar_declines(&trip, &response_id).await,
+        ["Ana Clara de Souza"]
+    );
+}
+
+#[tokio::test]
+async fn an_authorized_child_is_compared_under_the_name_of_its_roster_entry() {
+    let trip = Trip::publish().await;
+    let entries = trip.paste_roster("Ana Clara de Souza").await;
+    let response_id = trip.authorize("Ana Souza").await;
+    trip.link_to_entry(&response_id, &entries[0]["id"]).await;
+    trip.decline("Ana Clara").await;
+    assert_eq!(
+        list_similar_declines(&trip, &response_id).await,
+        ["Ana Clara"]
+    );
+}
+
+#[tokio::test]
+async fn an_answer_to_a_reworded_question_keeps_the_words_that_the_guardian_saw() {
+    let trip = Trip::publish().await;
+    let answers = json!({ALLERGY_QUESTION_ID: "Peanuts", PHOTO_QUESTION_ID: "yes"});
+    let response_id = trip.sign("Ana Souza", json!({"answers": answers})).await;
+    let signed_questions = trip.get_json("").await["questions"].take();
+    let mut questions = signed_questions.clone();
+    questions[0]["label"] = json!("allergies?");
+    questions[1]["label"] = json!("May go home alone?");
+    trip.edit(json!({"questions": questions})).await;
+
+    let participant = trip.get_participant(&response_id).await;
+    assert_eq!(
+        participant["answers"],
+        json!({ALLERGY_QUESTION_ID: ["Peanuts"]})
+    );
+    assert_eq!(
+        participant["earlierAnswers"],
+        json!([{"question": signed_questions[1], "answer": "yes"}])
     );
 }
 
