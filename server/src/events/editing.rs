@@ -17,6 +17,9 @@ use crate::websocket::ServerMessage;
 
 const FIRST_REVISION: u32 = 1;
 const FIRST_TERMS_VERSION: u32 = 1;
+/// Also bounds an account's invitations and rosters, since an event has one of each.
+const MAX_EVENT_COUNT_PER_ACCOUNT: u32 = 1000;
+const MAX_TERMS_VERSION: u32 = 200;
 
 /// Creates a draft. A retry with the same `id` edits that draft, so input changed since the
 /// first attempt is not lost.
@@ -135,6 +138,9 @@ async fn insert_draft(
     now: DateTime<Utc>,
 ) -> ApiResult<EventRecord> {
     let owner = users::get_user(connection, owner_id).await?;
+    if queries::count_owned_events(connection, owner_id).await? >= MAX_EVENT_COUNT_PER_ACCOUNT {
+        return Err(ApiError::field("eventCount", FieldErrorCode::LimitReached));
+    }
     let event = EventRecord {
         id: event_id,
         owner_id,
@@ -170,6 +176,12 @@ async fn apply_edit(
     if event.status != EventStatus::Draft {
         let terms = Terms::from_details(&details)?;
         if terms != Terms::from_details(&event.details)? {
+            if event.terms_version >= MAX_TERMS_VERSION {
+                return Err(ApiError::field(
+                    "termsVersion",
+                    FieldErrorCode::LimitReached,
+                ));
+            }
             event.terms_version += 1;
             queries::insert_terms_version(connection, event.id, event.terms_version, &terms, now)
                 .await?;

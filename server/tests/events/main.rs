@@ -18,6 +18,7 @@ mod public_lookup;
 mod publishing;
 mod query_plans;
 mod races;
+mod storage_limits;
 mod submission;
 mod uploads;
 mod voiding;

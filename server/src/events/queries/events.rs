@@ -145,6 +145,18 @@ pub async fn list_owned_events(
     Ok(rows.into_iter().map(EventRecord::from).collect())
 }
 
+pub async fn count_owned_events(
+    connection: &mut SqliteConnection,
+    owner_id: UserId,
+) -> sqlx::Result<u32> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count: u32" FROM events WHERE owner_id = ?"#,
+        owner_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 /// Inserts the event, or updates its status, versions and details. Triggers write the counts.
 pub async fn save_event(
     connection: &mut SqliteConnection,
