@@ -17,3 +17,14 @@ CREATE TRIGGER compact_after_response_erasure AFTER DELETE ON responses WHEN OLD
 BEGIN
     INSERT INTO pending_compaction VALUES (1) ON CONFLICT DO NOTHING;
 END;
+
+CREATE TRIGGER compact_after_roster_entry_deletion AFTER DELETE ON roster_entries
+BEGIN
+    INSERT INTO pending_compaction VALUES (1) ON CONFLICT DO NOTHING;
+END;
+
+-- Media are erased after their event or response, so possibly after the VACUUM that it caused.
+CREATE TRIGGER compact_after_media_erasure AFTER DELETE ON media
+BEGIN
+    INSERT INTO pending_compaction VALUES (1) ON CONFLICT DO NOTHING;
+END;

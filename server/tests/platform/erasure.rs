@@ -125,6 +125,42 @@ async fn stray_copies_of_deleted_rows_are_removed_once() {
 }
 
 #[tokio::test]
+async fn a_name_removed_from_the_roster_leaves_no_stray_copy() {
+    let app = TestApp::start().await;
+    let event = create_personal_event(&app).await;
+    execute_on_writer(&app, "PRAGMA secure_delete = OFF").await;
+
+    app.put(&build_event_path(&event, "/roster"))
+        .bearer(&app.sign_in(EMAIL).await.token)
+        .json(&json!({"entries": []}))
+        .send()
+        .await
+        .assert_status(200);
+
+    assert!(
+        !list_texts_after_maintenance(&app)
+            .await
+            .contains(&"Zuleica")
+    );
+}
+
+#[tokio::test]
+async fn an_expired_signature_upload_leaves_no_stray_copy() {
+    let app = TestApp::start().await;
+    let event = app
+        .publish_event(&app.sign_in(EMAIL).await, json!({}))
+        .await;
+    app.prepare_submission(&event, json!({})).await;
+    assert!(app.is_on_disk(PNG_MARKER));
+    execute_on_writer(&app, "PRAGMA secure_delete = OFF").await;
+
+    app.clock.advance(chrono::TimeDelta::hours(1));
+    run_maintenance(app.state.clone()).await.unwrap();
+
+    assert!(!app.is_on_disk(PNG_MARKER));
+}
+
+#[tokio::test]
 async fn a_large_database_is_rebuilt_only_at_night() {
     let app = TestApp::start().await;
     execute_on_writer(
