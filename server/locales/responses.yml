@@ -23,12 +23,6 @@ response.source.web:
 response.source.paper:
   en: "Paper, recorded by the organizer"
   pt-BR: "Em papel, registrada pelo organizador"
-response.yes:
-  en: "Yes"
-  pt-BR: "Sim"
-response.no:
-  en: "No"
-  pt-BR: "Não"
 csv.file_name:
   en: "Responses"
   pt-BR: "Respostas"

@@ -57,7 +57,7 @@
       </dl>
     </section>
 
-    {%- let answers = self.list_answers() %}
+    {%- let answers = page.list_answers(terms, response) %}
     {%- if !terms.description.is_empty() || !answers.is_empty() %}
     <div class="stack copy-text">
       {%- if !terms.description.is_empty() %}

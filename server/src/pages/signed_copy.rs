@@ -10,7 +10,7 @@ use base64::engine::general_purpose::STANDARD;
 
 use super::{PageContext, print_density, render_page};
 use crate::error::ApiResult;
-use crate::events::{PublicEvent, Question, QuestionType, Terms};
+use crate::events::{PublicEvent, Terms};
 use crate::extractors::Path;
 use crate::responses::{Response, ResponseStatus, get_signed_copy};
 use crate::state::AppState;
@@ -77,28 +77,6 @@ impl SignedCopyPage {
         )
     }
 
-    /// Returns each question's label and answer. A decline is asked no questions.
-    fn list_answers(&self) -> Vec<(&str, String)> {
-        if !self.response.authorized {
-            return Vec::new();
-        }
-        self.terms
-            .questions
-            .iter()
-            .map(|question| (question.label.as_str(), self.describe_answer(question)))
-            .collect()
-    }
-
-    fn describe_answer(&self, question: &Question) -> String {
-        match self.response.answers.get(&question.id) {
-            None => self.page.translate("copy.unanswered"),
-            Some(answer) if question.question_type == QuestionType::YesNo => {
-                self.page.translate(format!("pages.{answer}"))
-            }
-            Some(answer) => answer.clone(),
-        }
-    }
-
     fn select_print_class(&self) -> &'static str {
         let summary = [
             self.terms.title.as_str(),
@@ -107,7 +85,7 @@ impl SignedCopyPage {
             &self.response.guardian_name,
         ];
         let mut text = self.terms.description.clone();
-        for (label, answer) in self.list_answers() {
+        for (label, answer) in self.page.list_answers(&self.terms, &self.response) {
             text.push_str(&format!("\n{label}\n{answer}"));
         }
         print_density::select_class(&summary.concat(), &text)

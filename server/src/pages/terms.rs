@@ -1,7 +1,11 @@
-//! Wording that the web form and the guardian's copy share.
+//! Wording of an event's terms and of the answers to them, which several pages share.
+
+use std::borrow::Cow;
 
 use super::PageContext;
-use crate::events::{EventKind, Terms};
+use crate::events::{EventKind, Terms, TimeOfDay};
+use crate::responses::Response;
+use crate::responses::labels::describe_answer;
 
 impl PageContext {
     pub fn get_kind_label(&self, kind: &EventKind) -> String {
@@ -13,12 +17,34 @@ impl PageContext {
         self.translate(format!("form.{}.{name}", get_kind_name(kind)))
     }
 
-    /// Returns `09:00–15:00`, or `09:00` without an end time.
+    /// Returns each question's label and answer. A decline is asked no questions.
+    pub fn list_answers<'a>(
+        &self,
+        terms: &'a Terms,
+        response: &'a Response,
+    ) -> Vec<(&'a str, Cow<'a, str>)> {
+        let questions = terms.questions.iter().filter(|_| response.authorized);
+        questions
+            .map(|question| {
+                let answer = match response.answers.get(&question.id) {
+                    Some(answer) => describe_answer(question, answer, self.language),
+                    None => self.translate("copy.unanswered").into(),
+                };
+                (question.label.as_str(), answer)
+            })
+            .collect()
+    }
+
     pub fn format_times(&self, terms: &Terms) -> String {
-        match terms.end_time {
-            Some(end_time) => format!("{}–{end_time}", terms.start_time),
-            None => terms.start_time.to_string(),
-        }
+        format_time_range(terms.start_time, terms.end_time)
+    }
+}
+
+/// Returns `09:00–15:00`, or `09:00` without an end time.
+pub fn format_time_range(start_time: TimeOfDay, end_time: Option<TimeOfDay>) -> String {
+    match end_time {
+        Some(end_time) => format!("{start_time}–{end_time}"),
+        None => start_time.to_string(),
     }
 }
 

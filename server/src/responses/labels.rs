@@ -41,8 +41,8 @@ pub fn describe_answer<'a>(
     language: Language,
 ) -> Cow<'a, str> {
     match (question.question_type, answer) {
-        (QuestionType::YesNo, "yes") => t!("response.yes", locale = language.tag()),
-        (QuestionType::YesNo, "no") => t!("response.no", locale = language.tag()),
+        (QuestionType::YesNo, "yes") => t!("pages.yes", locale = language.tag()),
+        (QuestionType::YesNo, "no") => t!("pages.no", locale = language.tag()),
         _ => answer.into(),
     }
 }

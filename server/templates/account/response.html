@@ -34,7 +34,7 @@
         {%- if let Some(transport) = response.transport %}
         <div><dt>{{ page.translate("csv.transport") }}</dt><dd>{{ transport }}</dd></div>
         {%- endif %}
-        {%- for (label, answer) in self.list_answers() %}
+        {%- for (label, answer) in page.list_answers(terms, response) %}
         <div><dt>{{ label }}</dt><dd class="multiline">{{ answer }}</dd></div>
         {%- endfor %}
       </dl>

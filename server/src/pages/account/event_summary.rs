@@ -3,6 +3,7 @@
 use super::wording::Badge;
 use crate::events::{Event, EventStatus};
 use crate::pages::PageContext;
+use crate::pages::terms::format_time_range;
 
 /// The widths of the answer bar's segments, in percent.
 pub struct AnswerBar {
@@ -67,11 +68,7 @@ impl PageContext {
 
     pub(super) fn format_event_times(&self, event: &Event) -> Option<String> {
         let details = &event.record.details;
-        let start_time = details.start_time?;
-        Some(details.end_time.map_or_else(
-            || start_time.to_string(),
-            |end_time| format!("{start_time}–{end_time}"),
-        ))
+        Some(format_time_range(details.start_time?, details.end_time))
     }
 
     pub(super) fn format_deadline(&self, event: &Event) -> Option<String> {

@@ -19,7 +19,7 @@ use crate::events::{EventRecord, Terms};
 use crate::extractors::Path;
 use crate::pages::PageContext;
 use crate::participants::{self, ConsentStatus, Participant};
-use crate::responses::labels::{describe_answer, describe_source};
+use crate::responses::labels::describe_source;
 use crate::responses::queries::{get_owned_response, list_valid_responses_by_id};
 use crate::responses::{self, Response, ResponseId, ResponseStatus};
 use crate::state::AppState;
@@ -101,24 +101,6 @@ impl ResponsePage {
             reason: String::new(),
             error: None,
         })
-    }
-
-    /// Returns each question's label and answer. A decline is asked no questions.
-    fn list_answers(&self) -> Vec<(&str, Cow<'_, str>)> {
-        let questions = self
-            .terms
-            .questions
-            .iter()
-            .filter(|_| self.response.authorized);
-        questions
-            .map(|question| {
-                let answer = match self.response.answers.get(&question.id) {
-                    Some(answer) => describe_answer(question, answer, self.page.language),
-                    None => self.page.translate("copy.unanswered").into(),
-                };
-                (question.label.as_str(), answer)
-            })
-            .collect()
     }
 
     fn build_back_path(&self) -> String {
