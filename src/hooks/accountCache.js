@@ -41,6 +41,8 @@ export function createAccountCache({queryClient, platform}) {
   let stopSaving = null;
 
   async function open(userId) {
+    // A save that completed after the previous session ended has cached its reply.
+    queryClient.removeQueries({queryKey: eventKeys.all});
     let isSaving = true;
     const storage = {
       getItem: key => AsyncStorage.getItem(key),

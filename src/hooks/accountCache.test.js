@@ -1,4 +1,5 @@
-import {serializeWithinLimit} from './accountCache';
+import {createAccountCache, serializeWithinLimit} from './accountCache';
+import {createQueryClient} from './queryClient';
 import {eventKeys} from './queryKeys';
 
 function buildQuery(queryKey, dataUpdatedAt, length) {
@@ -18,4 +19,15 @@ test('a cache over the size limit keeps the events list and the newest queries',
     eventKeys.list,
     eventKeys.responses('newer'),
   ]);
+});
+
+test('a reply cached after a session has ended does not reach the next account', async () => {
+  const queryClient = createQueryClient({onEventNotFound() {}});
+  const accountCache = createAccountCache({queryClient, platform: {}});
+  queryClient.setQueryData(eventKeys.detail('event'), {title: 'Museum'});
+
+  await accountCache.open('next-user');
+
+  expect(queryClient.getQueryData(eventKeys.detail('event'))).toBeUndefined();
+  accountCache.close();
 });
