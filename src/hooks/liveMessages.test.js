@@ -1,3 +1,4 @@
+import {QueryObserver} from '@tanstack/react-query';
 import {applyResponseCreated} from './liveMessages';
 import {createQueryClient} from './queryClient';
 import {eventKeys} from './queryKeys';
@@ -50,4 +51,20 @@ test('a response received during a fetch survives that fetch’s older reply', a
     newResponse,
     storedResponse,
   ]);
+});
+
+test('responses received during a fetch of the participants cause one more fetch', async () => {
+  const queryFn = jest.fn(async () => ({participants: []}));
+  const unsubscribe = new QueryObserver(queryClient, {
+    queryKey: eventKeys.participants('event'),
+    queryFn,
+  }).subscribe(() => {});
+
+  ['first', 'second', 'third'].forEach(id =>
+    receiveResponse({...newResponse, id}),
+  );
+  await new Promise(setImmediate);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+  unsubscribe();
 });
