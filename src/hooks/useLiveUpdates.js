@@ -26,11 +26,17 @@ export default function useLiveUpdates() {
 
   function notifyResponse({eventId, eventTitle, response}) {
     const answer = response.authorized ? 'authorized' : 'declined';
+    const event = queryClient
+      .getQueryData(eventKeys.list)
+      ?.find(({id}) => id === eventId);
     pushService.showNotification({
       id: response.id,
       eventId,
       title: eventTitle,
-      body: t(`notification.${answer}`, {name: response.participantName}),
+      body: t(`notification.${answer}`, {
+        name: response.participantName,
+        context: event?.kind,
+      }),
       channelName: t('newResponses'),
     });
   }

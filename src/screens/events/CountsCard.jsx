@@ -33,12 +33,12 @@ export default function CountsCard({event, participantList}) {
       <View style={styles.row}>
         <Count
           value={event.authorizedCount}
-          label={t('detail.authorized')}
+          label={t('detail.authorized', {context: event.kind})}
           color="success"
         />
         <Count
           value={event.declinedCount}
-          label={t('detail.declined')}
+          label={t('detail.declined', {context: event.kind})}
           color="danger"
         />
         {waitingCount !== null && (

@@ -28,7 +28,10 @@ function formatFootnote(event, t) {
     return t('editedAt', {time: formatRecentInstant(event.updatedAt, t)});
   }
   if (status === 'closed' || event.deadline === null) {
-    return t('authorizedCount', {count: event.authorizedCount});
+    return t('authorizedCount', {
+      count: event.authorizedCount,
+      context: event.kind,
+    });
   }
   const dayCount = countDaysUntil(event.deadline);
   return dayCount === 0
