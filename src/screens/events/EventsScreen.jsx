@@ -108,7 +108,9 @@ export default function EventsScreen({navigation}) {
             data={filterEvents(events, {filter, query})}
             keyExtractor={event => event.id}
             renderItem={({item}) => (
+              // The key keeps a recycled row from inheriting another event's swipe.
               <SwipeableEventCard
+                key={item.id}
                 event={item}
                 onOpen={handleOpen}
                 onDelete={handleDelete}

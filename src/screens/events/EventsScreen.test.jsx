@@ -150,3 +150,19 @@ test('an event deleted on another device loses its files on this one', async () 
   await screen.findByText('No events yet');
   expect(await platform.files.fileExists(path)).toBe(false);
 });
+
+test('a card opens after the swiped card in its position has left the list', async () => {
+  await organizer.publishEvent({title: 'Swiped event'});
+  await organizer.createDraft({title: 'Event in draft'});
+  await renderApp({organizer});
+  fireEvent(await screen.findByText('Swiped event'), 'swipeableOpenStartDrag');
+  await press('Drafts', 'radio');
+  await press(/Event in draft/);
+  expect(await screen.findByRole('heading', {name: 'Event'})).toBeOnTheScreen();
+});
+
+test('a waiver’s card counts acceptances', async () => {
+  await server.sign(await organizer.publishEvent({kind: 'waiver'}));
+  await renderApp({organizer});
+  expect(await screen.findByText('1 accepted')).toBeOnTheScreen();
+});

@@ -34,9 +34,7 @@ function SwipeableEventCard({event, onOpen, onDelete}) {
   );
 
   return (
-    // The key keeps a recycled row from inheriting another event's open swipe.
     <Swipeable
-      key={event.id}
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
