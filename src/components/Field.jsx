@@ -1,5 +1,6 @@
-import {useContext, useEffect, useRef} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement';
 import {createStyles} from '../theme';
 import AppText from './AppText';
 import {FieldRegistryContext} from './ScrollContent';
@@ -14,17 +15,31 @@ export default function Field({
 }) {
   const styles = useStyles();
   const viewRef = useRef(null);
-  const fields = useContext(FieldRegistryContext);
+  const [height, setHeight] = useState(null);
+  const registry = useContext(FieldRegistryContext);
   const hasError = Boolean(error);
+  useAnnouncement(error);
 
   useEffect(() => {
     const field = {viewRef, hasError, isFocused};
-    fields?.add(field);
-    return () => fields?.delete(field);
-  }, [fields, hasError, isFocused]);
+    return registry?.addField(field);
+  }, [registry, hasError, isFocused]);
+
+  // iOS scrolls to a focused single-line input, but not to a multiline one.
+  useEffect(() => {
+    if (isFocused) {
+      registry?.revealFocusedField();
+    }
+  }, [registry, isFocused, height]);
 
   return (
-    <View ref={viewRef} collapsable={false} style={styles.field}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      onLayout={({nativeEvent}) =>
+        isFocused && setHeight(nativeEvent.layout.height)
+      }
+      style={styles.field}>
       {Boolean(label) && (
         <AppText variant="label" color="textSecondary">
           {label}
@@ -34,7 +49,7 @@ export default function Field({
       {hasError && (
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="secondary"
           color="danger">
           {error}

@@ -1,12 +1,8 @@
+import {memo} from 'react';
 import {useTheme} from '../theme';
 
 /** A decorative Heroicon; `color` is a key of `theme.colors`. */
-export default function Icon({
-  icon: Glyph,
-  color = 'text',
-  size = 20,
-  ...svgProps
-}) {
+function Icon({icon: Glyph, color = 'text', size = 20, ...svgProps}) {
   const {colors} = useTheme();
   return (
     <Glyph
@@ -18,5 +14,8 @@ export default function Icon({
     />
   );
 }
+
+// A form has dozens of icons, and renders on each keystroke.
+export default memo(Icon);
 
 const style = {flexShrink: 0};

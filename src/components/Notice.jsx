@@ -3,6 +3,7 @@ import CheckCircleIcon from 'react-native-heroicons/outline/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/outline/ExclamationCircleIcon';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import InformationCircleIcon from 'react-native-heroicons/outline/InformationCircleIcon';
+import useAnnouncement from '../hooks/useAnnouncement';
 import {createStyles, useTheme} from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -28,10 +29,12 @@ export default function Notice({
   const styles = useStyles();
   const {colors, tones} = useTheme();
   const {color, backgroundColor} = tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? undefined : 'polite'}
       style={[styles.notice, {backgroundColor}]}>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />

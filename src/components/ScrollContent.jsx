@@ -2,6 +2,7 @@ import {
   createContext,
   useEffect,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -9,7 +10,10 @@ import {ScrollView, View} from 'react-native';
 import useBottomPadding from '../hooks/useBottomPadding';
 import {createStyles, useTheme} from '../theme';
 
-/** The set of `{viewRef, hasError, isFocused}` for the fields in a scroll view. */
+/**
+ * A scroll view's `{addField, revealFocusedField}`. `addField` takes `{viewRef,
+ * hasError, isFocused}` and returns the function that removes it.
+ */
 export const FieldRegistryContext = createContext(null);
 
 function measureField({viewRef}, container) {
@@ -31,6 +35,7 @@ export default function ScrollContent({ref, children, style, ...scrollProps}) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const scrollOffset = useRef(0);
+  const viewportHeight = useRef(null);
   const [fields] = useState(() => new Set());
   const [errorScrollCount, setErrorScrollCount] = useState(0);
 
@@ -53,16 +58,30 @@ export default function ScrollContent({ref, children, style, ...scrollProps}) {
     });
   }, [errorScrollCount, fields, spacing]);
 
-  const handleLayout = async ({nativeEvent: {layout}}) => {
-    const focusedField = [...fields].find(field => field.isFocused);
-    if (!focusedField) {
-      return;
-    }
-    const {top, bottom} = await measureField(focusedField, contentRef.current);
-    const y = Math.min(bottom + spacing.lg - layout.height, top);
-    if (y > scrollOffset.current) {
-      scrollRef.current?.scrollTo({y});
-    }
+  const registry = useMemo(
+    () => ({
+      addField(field) {
+        fields.add(field);
+        return () => fields.delete(field);
+      },
+      async revealFocusedField() {
+        const field = [...fields].find(({isFocused}) => isFocused);
+        if (!field || viewportHeight.current === null) {
+          return;
+        }
+        const {top, bottom} = await measureField(field, contentRef.current);
+        const y = Math.min(bottom + spacing.lg - viewportHeight.current, top);
+        if (y > scrollOffset.current) {
+          scrollRef.current?.scrollTo({y});
+        }
+      },
+    }),
+    [fields, spacing],
+  );
+
+  const handleLayout = ({nativeEvent: {layout}}) => {
+    viewportHeight.current = layout.height;
+    registry.revealFocusedField();
   };
 
   return (
@@ -80,7 +99,7 @@ export default function ScrollContent({ref, children, style, ...scrollProps}) {
         ref={contentRef}
         collapsable={false}
         style={[styles.content, {paddingBottom}, style]}>
-        <FieldRegistryContext value={fields}>{children}</FieldRegistryContext>
+        <FieldRegistryContext value={registry}>{children}</FieldRegistryContext>
       </View>
     </ScrollView>
   );

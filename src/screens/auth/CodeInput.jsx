@@ -38,9 +38,10 @@ export default function CodeInput({label, hint, error, value, onChange}) {
         <TextInput
           aria-label={label}
           autoFocus
-          caretHidden
+
           inputMode="numeric"
           autoComplete="one-time-code"
+          // Not `caretHidden`, which also removes the Paste menu.
           selectionColor="transparent"
           value={value}
           onChangeText={text => onChange(extractCode(text))}

@@ -1,6 +1,6 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import {useDispatch, useSelector} from 'react-redux';
 import {object, string} from 'yup';
@@ -76,6 +76,8 @@ export default function SignInScreen({navigation}) {
     initialValues: {email: expiredEmail ?? ''},
     validationSchema,
     onSubmit: values => {
+      // A screen that mounts under an open keyboard gets no event to avoid it.
+      Keyboard.dismiss();
       const email = values.email.trim().toLowerCase();
       requestCode.mutate(email, {
         onSuccess: () => navigation.navigate('SignInCode', {email}),

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {fill, press, renderApp, server} from '../../testing/renderApp';
 
 async function requestCode(typedEmail) {
@@ -43,6 +44,18 @@ test('an incomplete address is explained beside the field', async () => {
   await fill('E-mail', 'marta@example');
   await press('Send me a code');
   expect(await screen.findByText(/Enter an address such as/)).toBeOnTheScreen();
+});
+
+test('a field’s error is announced to screen readers', async () => {
+  await renderApp();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await fill('E-mail', 'marta@example');
+  await press('Send me a code');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/Enter an address such as/),
+    ),
+  );
 });
 
 test('Continue without account opens the Sign tab, without Events', async () => {

@@ -16,9 +16,9 @@ export default function ListSummary({text, updatedAt}) {
   useMinuteTick();
   return (
     <View style={styles.row}>
-      <AppText variant="label" aria-live="polite">
-        {text}
-      </AppText>
+      <View aria-live="polite" style={styles.count}>
+        <AppText variant="label">{text}</AppText>
+      </View>
       {isOnline && (
         <AppText variant="secondary" color="textSecondary">
           {Date.now() - updatedAt < JUST_NOW_MS
@@ -38,4 +38,5 @@ const useStyles = createStyles(({spacing}) => ({
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  count: {flexShrink: 1},
 }));

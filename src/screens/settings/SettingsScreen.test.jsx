@@ -56,6 +56,12 @@ test('notification permission is asked only when the toggle is turned on', async
   expect(platform.pushService.permissionRequestCount).toBe(1);
 });
 
+test('a tap on the toggle’s label turns it on', async () => {
+  await openSettings();
+  fireEvent.press(await screen.findByText('New responses'));
+  await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
+});
+
 test('a denied notification permission is explained and leaves the toggle off', async () => {
   const {platform} = await openSettings();
   platform.pushService.isPermissionGranted = false;

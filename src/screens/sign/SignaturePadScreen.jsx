@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import usePlatform from '../../hooks/usePlatform';
 import {selectDraft, signatureChanged} from '../../store/guardianSlice';
 import {createStyles} from '../../theme';
@@ -28,6 +29,8 @@ export default function SignaturePadScreen({navigation, route}) {
   const [drawing, setDrawing] = useState(null);
   const [isTooShort, setIsTooShort] = useState(false);
   const [isReplacing] = useState(isComplete(draft?.signature));
+  const error = isTooShort && t('formErrors.signature_too_short');
+  useAnnouncement(error);
 
   const handleChange = signature => {
     setDrawing(signature);
@@ -80,14 +83,12 @@ export default function SignaturePadScreen({navigation, route}) {
         </View>
         <AppText
           role={isTooShort ? 'alert' : undefined}
-          aria-live="polite"
+
           variant="secondary"
           color={isTooShort ? 'danger' : 'textSecondary'}
           align="center"
           style={styles.instruction}>
-          {isTooShort
-            ? t('formErrors.signature_too_short')
-            : t(isReplacing ? 'pad.replace' : 'pad.instruction')}
+          {error || t(isReplacing ? 'pad.replace' : 'pad.instruction')}
         </AppText>
       </View>
     </Screen>
