@@ -60,16 +60,25 @@
   }
 
   .copy {
+    /* In a grid, Chromium shrinks the page instead of breaking the columns. */
     & .screen-body {
-      grid-template-columns: 1fr 1fr;
-      gap: 4mm 10mm;
-      padding-top: 4mm;
+      display: block;
+      padding: 0;
+
+      & > * {
+        margin-top: 4mm;
+      }
     }
 
-    & .notice,
-    & .copy-text,
-    & .copy-signature {
-      grid-column: 1 / -1;
+    & .copy-summary,
+    & .copy-event {
+      float: left;
+      width: calc(50% - 5mm);
+      margin-bottom: 4mm;
+    }
+
+    & .copy-event {
+      float: right;
     }
 
     & .receipt-number {
@@ -102,6 +111,7 @@
 
   .copy-text,
   .copy-signature {
+    clear: both;
     padding-top: 4mm;
     border-top: 1px solid var(--border);
     border-radius: 0;
@@ -147,37 +157,31 @@
     }
   }
 
-  /* server/src/pages/print_density.rs chooses among these. */
+  /*
+   * server/src/pages/print_density.rs selects this for a long text. No type is
+   * under 8 pt, so a text that still does not fit continues on another page.
+   */
   .print-compact {
-    zoom: 0.82;
+    --font-bar: 1.125rem;
+    --font-card: 1rem;
+    --font-secondary: 1rem;
+    --font-caption: 1rem;
+    zoom: 0.8;
+    line-height: 1.2;
+
+    & .facts,
+    & .notice,
+    & .notice strong {
+      font-size: 1rem;
+    }
+
+    & .facts > div {
+      padding: 0.25mm 0;
+    }
 
     & .copy-text {
       columns: 2;
-    }
-  }
-
-  .print-dense {
-    zoom: 0.66;
-
-    & .copy-text {
-      columns: 3;
-    }
-  }
-
-  .print-minimal {
-    zoom: 0.5;
-
-    & .copy-text {
-      line-height: 1.1;
-    }
-
-    & .multiline {
-      white-space: normal;
-    }
-
-    & .answers > * {
-      display: inline;
-      font-weight: 400;
+      line-height: 1.2;
     }
   }
 }

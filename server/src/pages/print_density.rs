@@ -1,53 +1,23 @@
-//! Estimates the largest type at which the guardian's copy prints on one A4 page. The classes are
-//! those of `web/document/print.css`.
+//! Estimates whether the guardian's copy fits one A4 page in regular type. The classes are those
+//! of `web/document/print.css`.
 
-struct Density {
-    class: &'static str,
-    column_count: usize,
-    /// Lower-case letters in a line of one column.
-    line_length: usize,
-    page_line_count: usize,
-}
-
-const DENSITIES: [Density; 3] = [
-    Density {
-        class: "print-regular",
-        column_count: 1,
-        line_length: 96,
-        page_line_count: 55,
-    },
-    Density {
-        class: "print-compact",
-        column_count: 2,
-        line_length: 58,
-        page_line_count: 70,
-    },
-    Density {
-        class: "print-dense",
-        column_count: 3,
-        line_length: 46,
-        page_line_count: 86,
-    },
-];
-
-/// Fits the longest terms and answers, by printing their line breaks as spaces.
-const MINIMAL_CLASS: &str = "print-minimal";
-
+/// In lower-case letters.
+const TEXT_LINE_LENGTH: usize = 96;
+const SUMMARY_LINE_LENGTH: usize = 60;
+const PAGE_LINE_COUNT: usize = 55;
 /// The header, summary and signature, when none of their values wraps.
 const FIXED_LINE_COUNT: usize = 24;
-const SUMMARY_LINE_LENGTH: usize = 60;
 
 /// `summary` joins the values that can wrap above the terms; `text` is the terms and answers.
 pub fn select_class(summary: &str, text: &str) -> &'static str {
-    let summary_line_count = FIXED_LINE_COUNT + count_lines(summary, SUMMARY_LINE_LENGTH);
-    DENSITIES
-        .iter()
-        .find(|density| {
-            let text_line_count =
-                count_lines(text, density.line_length).div_ceil(density.column_count);
-            summary_line_count + text_line_count <= density.page_line_count
-        })
-        .map_or(MINIMAL_CLASS, |density| density.class)
+    let line_count = FIXED_LINE_COUNT
+        + count_lines(summary, SUMMARY_LINE_LENGTH)
+        + count_lines(text, TEXT_LINE_LENGTH);
+    if line_count <= PAGE_LINE_COUNT {
+        "print-regular"
+    } else {
+        "print-compact"
+    }
 }
 
 fn count_lines(text: &str, line_length: usize) -> usize {
