@@ -45,13 +45,14 @@ impl ErrorPage {
     }
 }
 
-/// Middleware that replaces the body of an `ApiError` and keeps its status and headers.
+/// Middleware that replaces the body of an error that is not a page yet, whether an `ApiError` or
+/// a rejection by axum, and keeps its status and headers.
 pub async fn render_errors_as_pages(page: PageContext, request: Request, next: Next) -> Response {
     let method = request.method().clone();
     let response = next.run(request).await;
-    let is_api_error = response.status().as_u16() >= 400
-        && has_media_type(response.headers(), header::CONTENT_TYPE, "application/json");
-    if is_api_error {
+    let needs_page = response.status().as_u16() >= 400
+        && !has_media_type(response.headers(), header::CONTENT_TYPE, "text/html");
+    if needs_page {
         replace_body(page, response, &method)
     } else {
         response
