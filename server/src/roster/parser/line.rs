@@ -7,7 +7,7 @@ use super::header::{Header, is_table_markup, is_title, parse_header};
 use super::name_cell::{
     NameCell, find_trailing_class, is_list_marker, parse_name_cell, trim_class,
 };
-use super::rows::Row;
+use super::rows::{Row, is_number};
 
 pub enum Line {
     Header(Header),
@@ -175,10 +175,6 @@ impl<'a> LineReader<'a> {
             })
             .or_else(|| row.cells.iter().enumerate().rposition(is_numeric_class))
     }
-}
-
-fn is_number(cell: &str) -> bool {
-    !cell.is_empty() && cell.bytes().all(|byte| byte.is_ascii_digit())
 }
 
 /// Turns "Souza, Ana Clara" into "Ana Clara Souza".

@@ -3,6 +3,7 @@
 mod classes;
 mod header;
 mod line;
+mod lists;
 mod name_cell;
 mod rows;
 #[cfg(test)]
@@ -14,9 +15,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use self::classes::ClassCatalog;
-use self::header::parse_header;
 use self::line::{Line, LineReader};
-use self::name_cell::{NameCell, parse_name_cell};
+use self::lists::split_lists;
+use self::name_cell::NameCell;
 use self::rows::{Row, split_rows};
 use super::{CLASS_LENGTH, MAX_ENTRY_COUNT, NAME_LENGTH};
 use crate::text::{normalize_class, normalize_text};
@@ -66,10 +67,8 @@ pub enum SkipReason {
 /// Every non-blank line of `text` becomes an entry or a skipped line.
 pub fn parse_roster(text: &str, event_classes: &[String]) -> Result<RosterPreview, RosterTooLong> {
     let classes = ClassCatalog::new(event_classes);
-    let rows = split_inline_list(split_rows(text), &classes);
-    if rows.len() > MAX_ROW_COUNT {
-        return Err(RosterTooLong);
-    }
+    let rows = split_lists(limit_row_count(split_rows(text))?, &classes);
+    let rows = limit_row_count(rows)?;
     let reader = LineReader::new(&rows, &classes);
     let title_row_count = rows
         .iter()
@@ -111,27 +110,11 @@ pub fn parse_roster(text: &str, event_classes: &[String]) -> Result<RosterPrevie
     Ok(builder.preview)
 }
 
-/// Gives each name of a one-line list ("Ana Souza, Bruno Lima, Carla Dias") its own row.
-fn split_inline_list(rows: Vec<Row>, classes: &ClassCatalog) -> Vec<Row> {
-    let [row] = rows.as_slice() else {
-        return rows;
-    };
-    let names: Option<Vec<NameCell>> = row
-        .iter_filled_cells()
-        .map(|cell| parse_name_cell(cell, classes).filter(|_| !classes.is_class(cell)))
-        .collect();
-    let is_list =
-        names.is_some_and(|names| names.len() > 2 || names.iter().all(NameCell::has_surname));
-    if !is_list || parse_header(row).is_some() {
-        return rows;
+fn limit_row_count(rows: Vec<Row>) -> Result<Vec<Row>, RosterTooLong> {
+    if rows.len() > MAX_ROW_COUNT {
+        return Err(RosterTooLong);
     }
-    row.iter_filled_cells()
-        .map(|cell| Row {
-            line_number: row.line_number,
-            text: cell.to_owned(),
-            cells: vec![cell.to_owned()],
-        })
-        .collect()
+    Ok(rows)
 }
 
 #[derive(Default)]

@@ -26,16 +26,21 @@ impl Row {
     }
 }
 
+pub fn is_number(cell: &str) -> bool {
+    !cell.is_empty() && cell.bytes().all(|byte| byte.is_ascii_digit())
+}
+
 /// Returns the rows that have at least one non-empty cell.
 pub fn split_rows(text: &str) -> Vec<Row> {
     let text = text
         .trim_start_matches('\u{feff}')
         .replace("\r\n", "\n")
         .replace(['\r', '\u{2028}', '\u{2029}'], "\n");
+    let text = unquote_single_cell(&text);
     let mut reader = csv::ReaderBuilder::new()
         .has_headers(false)
         .flexible(true)
-        .delimiter(detect_delimiter(&text))
+        .delimiter(detect_delimiter(text))
         // An unclosed quote would make the rest of the text one cell.
         .quoting(text.matches('"').count().is_multiple_of(2))
         .from_reader(text.as_bytes());
@@ -63,6 +68,15 @@ pub fn split_rows(text: &str) -> Vec<Row> {
         start_offset = end_offset;
     }
     rows
+}
+
+/// A spreadsheet quotes a copied cell that holds a whole list, a name on each line.
+fn unquote_single_cell(text: &str) -> &str {
+    text.trim_end()
+        .strip_prefix('"')
+        .and_then(|rest| rest.strip_suffix('"'))
+        .filter(|content| content.contains('\n') && !content.contains('"'))
+        .unwrap_or(text)
 }
 
 /// Returns the delimiter that occurs outside quotes on the most lines.

@@ -28,7 +28,7 @@ fn list_skipped_lines(text: &str) -> Vec<(usize, SkipReason)> {
 }
 
 #[track_caller]
-fn assert_entries(text: &str, expected: &[&str]) {
+pub(super) fn assert_entries(text: &str, expected: &[&str]) {
     assert_eq!(
         format_entries(&parse_text(text)),
         expected,
