@@ -14,11 +14,3 @@ export const eventKeys = {
 export function getEventIdOfKey([resource, scope, eventId]) {
   return resource === 'events' && scope === 'byId' ? eventId : null;
 }
-
-/** Refetches everything about one event, and the list that shows its counts. */
-export function invalidateEvent(queryClient, eventId) {
-  return Promise.all([
-    queryClient.invalidateQueries({queryKey: eventKeys.event(eventId)}),
-    queryClient.invalidateQueries({queryKey: eventKeys.list}),
-  ]);
-}

@@ -2,7 +2,8 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useDispatch} from 'react-redux';
 import * as eventService from '../services/eventService';
 import {removeEventData} from '../store/eventThunks';
-import {eventKeys, invalidateEvent} from './queryKeys';
+import {invalidateEvent} from './cacheUpdates';
+import {eventKeys} from './queryKeys';
 
 export function useEvents() {
   const dispatch = useDispatch();

@@ -9,7 +9,7 @@ import {prepareDocument} from '../services/documentService';
 import {getEvent} from '../services/eventService';
 import {downloadResponsesCsv} from '../services/exportService';
 import {getExportDirectory, saveExport} from '../store/exportsSlice';
-import {invalidateEvent} from './queryKeys';
+import {invalidateEvent} from './cacheUpdates';
 import usePlatform from './usePlatform';
 
 /** Native work cannot be interrupted, so its result is removed afterwards. */

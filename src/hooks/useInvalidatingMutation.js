@@ -1,5 +1,5 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {invalidateEvent} from './queryKeys';
+import {invalidateEvent} from './cacheUpdates';
 
 /**
  * A mutation that stays pending until the event's data shows its result.

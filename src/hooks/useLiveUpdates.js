@@ -10,7 +10,8 @@ import {removeEventData} from '../store/eventThunks';
 import {userUpdated} from '../store/sessionSlice';
 import {endSession} from '../store/sessionThunks';
 import {applyResponseCreated} from './liveMessages';
-import {eventKeys, invalidateEvent} from './queryKeys';
+import {invalidateEvent, refetchUnderKey} from './cacheUpdates';
+import {eventKeys} from './queryKeys';
 import {useUser} from './useAccount';
 import useIsOnline from './useIsOnline';
 import usePlatform from './usePlatform';
@@ -42,7 +43,7 @@ export default function useLiveUpdates() {
   }
 
   function refetchAccount() {
-    queryClient.invalidateQueries({queryKey: eventKeys.all});
+    refetchUnderKey(queryClient, eventKeys.all);
     queryClient.prefetchQuery({
       queryKey: ['user'],
       queryFn: async () => dispatch(userUpdated(await getUser())),

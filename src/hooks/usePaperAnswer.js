@@ -1,6 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {recordPaperAnswer} from '../services/paperAnswerService';
-import {invalidateEvent} from './queryKeys';
+import {invalidateEvent} from './cacheUpdates';
 
 export function useRecordPaperAnswer(eventId) {
   const queryClient = useQueryClient();

@@ -1,3 +1,4 @@
+import {patchQuery} from '../hooks/cacheUpdates';
 import {eventKeys} from '../hooks/queryKeys';
 import ApiError from '../services/ApiError';
 import {getEventDirectory, getEventDraftDirectory} from '../utils/accountFiles';
@@ -8,9 +9,10 @@ import {selectUser} from './sessionSlice';
 export function removeEventData(eventId) {
   return async (dispatch, getState, {platform, queryClient}) => {
     const queryKey = eventKeys.event(eventId);
-    queryClient.setQueryData(eventKeys.list, events =>
-      events?.filter(event => event.id !== eventId),
+    patchQuery(queryClient, eventKeys.list, events =>
+      events.filter(event => event.id !== eventId),
     );
+    await queryClient.cancelQueries({queryKey});
     queryClient.removeQueries({queryKey, type: 'inactive'});
     // A query that a screen observes would be recreated and fetched if removed.
     const error = new ApiError({

@@ -32,11 +32,9 @@ test('a new response appears without a refetch of the list', async () => {
 
 test('a live update in a list of 500 renders the new row and no other', async () => {
   const scenario = await arrangeEvent();
-  await Promise.all(
-    Array.from({length: 499}, (_, index) =>
-      recordPaperAnswer(scenario, {participantName: `Aluno ${index}`}),
-    ),
-  );
+  for (let index = 0; index < 499; index += 1) {
+    await recordPaperAnswer(scenario, {participantName: `Aluno ${index}`});
+  }
   await openResponses(scenario);
   await waitUntilLive(scenario.event);
   await screen.findByText('500 answered');
