@@ -22,7 +22,14 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
-  ignorePatterns: ['/build', '/dev/dist', '/server', '/android', '/ios', '*.d.ts'],
+  ignorePatterns: [
+    '/build',
+    '/dev/dist',
+    '/server',
+    '/android',
+    '/ios',
+    '*.d.ts',
+  ],
   rules: {
     'no-console': 'error',
     'react/react-in-jsx-scope': 'off',

@@ -272,12 +272,10 @@ test('the page loads at most 20 KB of script and 40 KB in all, from its own orig
   expect(scripts).toHaveLength(1);
   const scriptBytes = await sumBytes(scripts);
   const totalBytes = await sumBytes(requests);
-  test
-    .info()
-    .annotations.push({
-      type: 'bytes',
-      description: `${scriptBytes} of script, ${totalBytes} in all`,
-    });
+  test.info().annotations.push({
+    type: 'bytes',
+    description: `${scriptBytes} of script, ${totalBytes} in all`,
+  });
   expect(scriptBytes).toBeLessThanOrEqual(20000);
   expect(totalBytes).toBeLessThanOrEqual(40000);
   expect(
