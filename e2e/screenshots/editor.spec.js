@@ -106,7 +106,7 @@ test('published event', async ({
   await page.getByText(t('editor:shareChange.title')).waitFor();
   await capture('editor-share-change');
   await editor.getButton('editor:shareChange.cancel').click();
-  await editor.getButton('events:detail.menu').click();
+  await editor.getButton('menu').click();
   await editor.getButton('events:actions.duplicate').click();
   await page.getByText(t('editor:review.duplicate')).waitFor();
   await capture('editor-duplicate');

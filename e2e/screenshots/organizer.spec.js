@@ -112,7 +112,7 @@ test.describe('sample account', () => {
     await getButton(page, t('close')).click();
     await page.getByText(t('events:detail.classes')).scrollIntoViewIfNeeded();
     await capture('detail-end');
-    await getButton(page, t('events:detail.menu')).click();
+    await getButton(page, t('menu')).click();
     await capture('detail-menu');
     await getButton(page, t('delete')).click();
     await capture('detail-delete');

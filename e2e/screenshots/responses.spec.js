@@ -52,7 +52,7 @@ test('list states', async ({page, server, openApp, organizer, capture, t}) => {
   await pressButton(page, t('retry'));
   await page.getByText(t('responses:empty.title')).waitFor();
   await capture('responses-empty');
-  await pressButton(page, t('responses:menu'));
+  await pressButton(page, t('menu'));
   await capture('responses-menu');
 });
 
@@ -110,7 +110,7 @@ test('roster', async ({page, server, openApp, organizer, capture, t}) => {
   await pressRow(page, 'Cecília Araújo');
   await pressButton(page, t('responses:link.unlink'));
   await pressButton(page, t('back'));
-  await pressButton(page, t('responses:menu'));
+  await pressButton(page, t('menu'));
   await pressRow(page, t('responses:roster.title'));
   await page.getByText(t('responses:roster.addNames')).waitFor();
   await capture('responses-roster');

@@ -29,7 +29,7 @@ export class Editor {
   /** Goes from Events to the editor of the upcoming `event`. */
   async openEvent(event) {
     await this.page.getByText(event.title).click();
-    await this.getButton('events:detail.menu').click();
+    await this.getButton('menu').click();
     await this.getButton('events:actions.edit').click();
     await this.getInput('title').waitFor();
   }

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {createStyles} from '../theme';
 import {countCharacters} from '../utils/text';
 import AppText from './AppText';
-import TextLink from './TextLink';
+import TitleLink from './TitleLink';
 
 const COLLAPSED_LINE_COUNT = 4;
 const COLLAPSED_CHARACTER_COUNT = 200;
@@ -24,13 +24,10 @@ export default function ExpandableText({title, text}) {
           {title}
         </AppText>
         {isLong && (
-          <TextLink
-            variant="secondary"
-            color="textSecondary"
+          <TitleLink
             label={t(isExpanded ? 'showLess' : 'readAll')}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.toggle}
           />
         )}
       </View>
@@ -49,5 +46,4 @@ const useStyles = createStyles(({spacing}) => ({
   container: {gap: 6},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flex: 1},
-  toggle: {marginVertical: -spacing.md},
 }));

@@ -21,9 +21,9 @@ export default function MenuSheet({isOpen, title, items, onClose}) {
       title={title}
       onClose={onClose}
       onClosed={handleClosed}>
-      {items.filter(Boolean).map(item => (
+      {items.filter(Boolean).map((item, index) => (
         <ListRow
-          key={item.label}
+          key={index}
           title={item.label}
           subtitle={item.subtitle}
           icon={item.icon}

@@ -1,6 +1,6 @@
 import {splitIntoChunks} from '../utils/chunks';
 import {formatInstant} from '../utils/dates';
-import {joinParts} from './formatting';
+import {joinParts} from '../utils/formatting';
 import {createCheckbox, createQrCode, createRule} from './layout/graphics';
 import {createNestedRow, createRow, createText} from './layout/rows';
 import {CELL_GAP, TEXT_STYLES} from './layout/styles';

@@ -1,5 +1,5 @@
+import {formatNameWithClass} from '../utils/formatting';
 import {formatPhone} from '../utils/phone';
-import {formatNameWithClass} from './formatting';
 import {createCheckbox, createMark} from './layout/graphics';
 import {createRow, createText} from './layout/rows';
 

@@ -1,16 +1,7 @@
 import {formatDate, formatTimeRange} from '../utils/dates';
+import {joinParts} from '../utils/formatting';
 
 const MAX_FILE_NAME_LENGTH = 100;
-
-/** Joins the non-empty `parts` with a middle dot. */
-export function joinParts(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** `João Lima (5B)` */
-export function formatNameWithClass({participantName, className}) {
-  return className ? `${participantName} (${className})` : participantName;
-}
 
 /** The date, times and location of an event or of a terms version. */
 export function formatSchedule(details, t) {
@@ -19,11 +10,6 @@ export function formatSchedule(details, t) {
     formatTimeRange(details),
     details.location,
   ]);
-}
-
-export function formatAnswer(question, answer, t) {
-  const isYesOrNo = question.type === 'yesno' && /^(yes|no)$/.test(answer);
-  return isYesOrNo ? t(`common:${answer}`) : answer;
 }
 
 /** Shows an RFC 3339 instant in its own offset, whatever the device's zone. */

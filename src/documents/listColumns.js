@@ -1,8 +1,8 @@
 // A column is a cell's size and alignment, with its `title` and with
 // `listItems({participant, rowNumber, width})` for its content.
 
+import {formatAnswer, joinParts} from '../utils/formatting';
 import {formatPhone} from '../utils/phone';
-import {formatAnswer, joinParts} from './formatting';
 import {createCheckbox} from './layout/graphics';
 import {createNestedRow, createText} from './layout/rows';
 

@@ -1,7 +1,8 @@
 // The parts that every document shares: its head, masthead and terms.
 
 import {formatDate, formatInstant} from '../utils/dates';
-import {formatSchedule, joinParts} from './formatting';
+import {joinParts} from '../utils/formatting';
+import {formatSchedule} from './formatting';
 import {renderHtmlDocument} from './layout/html';
 import {paginateRows} from './layout/paginate';
 import {createRow, createText, renderPage} from './layout/rows';

@@ -1,5 +1,5 @@
+import {joinParts} from '../utils/formatting';
 import {listCheckRows} from './checksBox';
-import {joinParts} from './formatting';
 import {createRow, createText} from './layout/rows';
 import {listAttendanceColumns, listBusColumns} from './listColumns';
 import {listMastheadItems, createPaginator, renderDocument} from './pages';

@@ -1,11 +1,6 @@
 // Selects and groups the rows of `GET /events/:id/participants`.
 
-import {normalizeText} from '../utils/text';
-
-/** Equal for `5º B` and `5b`; empty without a class. */
-export function getClassKey(className) {
-  return normalizeText(className ?? '').replace(/ /g, '');
-}
+import {getClassKey, normalizeText} from '../utils/text';
 
 /**
  * Groups `participants` in the order of `labels`. Labels that the event no

@@ -1,6 +1,7 @@
+import {formatAnswer, joinParts} from '../utils/formatting';
 import {formatPhone} from '../utils/phone';
 import DocumentError from './DocumentError';
-import {formatAnswer, formatZonedInstant, joinParts} from './formatting';
+import {formatZonedInstant} from './formatting';
 import {createMark, createPngImage, createRule} from './layout/graphics';
 import {createRow, createText} from './layout/rows';
 import {

@@ -1,6 +1,6 @@
 import {buildBlankForm} from '../documents/blankForm';
 import DocumentError from '../documents/DocumentError';
-import {buildFileName, joinParts} from '../documents/formatting';
+import {buildFileName} from '../documents/formatting';
 import {buildParticipantList} from '../documents/participantLists';
 import {
   filterByClass,
@@ -10,6 +10,7 @@ import {
 } from '../documents/participants';
 import {buildSignedForms} from '../documents/signedForms';
 import {splitIntoChunks} from '../utils/chunks';
+import {joinParts} from '../utils/formatting';
 import {getEvent} from './eventService';
 import {listSignedForms, MAX_SIGNED_FORMS_PER_REQUEST} from './exportService';
 import {listParticipants} from './participantService';

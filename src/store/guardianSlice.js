@@ -22,7 +22,7 @@ import {createSelector, createSlice, current, nanoid} from '@reduxjs/toolkit';
 import {setIn} from 'formik';
 import {formatPhone} from '../utils/phone';
 
-export const MAX_RECENT_EVENT_COUNT = 10;
+const MAX_RECENT_EVENT_COUNT = 10;
 
 const initialState = {
   lastGuardian: null,

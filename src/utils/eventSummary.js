@@ -36,8 +36,3 @@ export function getEffectiveStatus(event, now = new Date()) {
     ? 'closed'
     : event.status;
 }
-
-/** `João Lima · 5B` */
-export function formatParticipant({participantName, className}) {
-  return className ? `${participantName} · ${className}` : participantName;
-}

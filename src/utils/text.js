@@ -29,6 +29,7 @@ export function countCharacters(text) {
   return Array.from(text).length;
 }
 
-export function getGivenName(fullName) {
-  return fullName.trim().split(/\s+/)[0];
+/** Equal for `5º B` and `5b`; empty without a class. */
+export function getClassKey(className) {
+  return normalizeText(className ?? '').replace(/ /g, '');
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import DocumentDuplicateIcon from 'react-native-heroicons/outline/DocumentDuplicateIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Notice from '../../components/Notice';
-import ConfirmDialog from './ConfirmDialog';
 
 /** What the organizer should know before editing. */
 export default function EditorNotices({

@@ -5,8 +5,9 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Section from '../../components/Section';
-import ConfirmDialog from './ConfirmDialog';
+import useDialog from '../../hooks/useDialog';
 import {createQuestion} from './formValues';
 import QuestionCard from './QuestionCard';
 import {MAX_QUESTION_COUNT} from './validation';
@@ -14,7 +15,7 @@ import {MAX_QUESTION_COUNT} from './validation';
 export default function QuestionsSection({form}) {
   const {t} = useTranslation('editor');
   const [addedQuestionId, setAddedQuestionId] = useState(null);
-  const [removal, setRemoval] = useState({isOpen: false, question: null});
+  const removalDialog = useDialog();
   const {questions} = form.values;
   const isFull = questions.length >= MAX_QUESTION_COUNT;
   const setQuestions = value => form.setValue('questions', value);
@@ -38,7 +39,7 @@ export default function QuestionsSection({form}) {
     if (question.label.trim() === '') {
       removeQuestion(question);
     } else {
-      setRemoval({isOpen: true, question});
+      removalDialog.open(question);
     }
   }
 
@@ -71,15 +72,15 @@ export default function QuestionsSection({form}) {
         />
       </Card>
       <ConfirmDialog
-        isOpen={removal.isOpen}
+        isOpen={removalDialog.isOpen}
         icon={TrashIcon}
         tone="danger"
         title={t('questions.removeTitle')}
-        message={removal.question?.label}
+        message={removalDialog.target?.label}
         confirmLabel={t('questions.removeConfirm')}
         confirmVariant="danger"
-        onClose={() => setRemoval({...removal, isOpen: false})}
-        onConfirmed={() => removeQuestion(removal.question)}
+        onClose={removalDialog.close}
+        onConfirmed={() => removeQuestion(removalDialog.target)}
       />
     </Section>
   );

@@ -15,6 +15,7 @@ import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import {createStyles} from '../../theme';
 import {showToast} from '../../utils/toast';
+import {toggleValue} from '../../utils/toggleValue';
 import {applyTemplate, PRESET_QUESTIONS, TEMPLATES} from './templates';
 
 const TEMPLATE_ICONS = {dayTrip: MapIcon, sportsWaiver: TrophyIcon};
@@ -40,13 +41,6 @@ export default function TemplatePicker({formik}) {
     setIsOpen(false);
     showToast(t('templates.applied'));
   }
-
-  const toggleQuestion = name =>
-    setQuestionNames(
-      questionNames.includes(name)
-        ? questionNames.filter(other => other !== name)
-        : [...questionNames, name],
-    );
 
   const footer = (
     <>
@@ -95,7 +89,7 @@ export default function TemplatePicker({formik}) {
             role="checkbox"
             title={t(`templates.questions.${name}.title`)}
             isChecked={questionNames.includes(name)}
-            onPress={() => toggleQuestion(name)}
+            onPress={() => setQuestionNames(toggleValue(questionNames, name))}
           />
         ))}
       </Sheet>

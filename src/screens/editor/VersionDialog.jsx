@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ChoiceRow from '../../components/ChoiceRow';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Divider from '../../components/Divider';
 import {showToast} from '../../utils/toast';
-import ConfirmDialog from './ConfirmDialog';
 
 /** The choice between the organizer's input and a newer revision. */
 export default function VersionDialog({isOpen, draft, onClose}) {

@@ -1,6 +1,6 @@
 // A label list is `{labels, pendingText}`: the chips, and the text that has been
 // typed but not yet added. `rule` is one of LIST_RULES.
-import {countCharacters, normalizeText} from '../../utils/text';
+import {countCharacters, getClassKey} from '../../utils/text';
 
 const buildLowerCaseKey = label => label.toLowerCase();
 
@@ -15,7 +15,7 @@ export const LIST_RULES = {
     maxCount: 50,
     maxLength: 40,
     separator: /[,;\t\r\n]/,
-    buildKey: label => normalizeText(label).replace(/ /g, ''),
+    buildKey: getClassKey,
   },
   options: {
     maxCount: 20,

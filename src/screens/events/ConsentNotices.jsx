@@ -7,15 +7,12 @@ import Notice from '../../components/Notice';
 import TextLink from '../../components/TextLink';
 import useShareEvent from '../../hooks/useShareEvent';
 import {createStyles} from '../../theme';
+import {formatNameWithClass} from '../../utils/formatting';
 
 const COLLAPSED_ITEM_COUNT = 3;
 
-function formatName({participantName, className}) {
-  return className ? `${participantName} (${className})` : participantName;
-}
-
 function describeCheck(participant, t) {
-  const name = formatName(participant);
+  const name = formatNameWithClass(participant);
   if (participant.consentStatus === 'conflict') {
     return {
       message: t(`consent.conflicts.${participant.conflictKind}`, {
@@ -27,7 +24,9 @@ function describeCheck(participant, t) {
   return {
     message: t('consent.similar', {
       participant: name,
-      other: participant.similarDeclinedParticipants.map(formatName).join(', '),
+      other: participant.similarDeclinedParticipants
+        .map(formatNameWithClass)
+        .join(', '),
     }),
     actionLabel: t('consent.review'),
   };

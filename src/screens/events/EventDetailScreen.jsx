@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import RefreshErrorNotice from '../../components/RefreshErrorNotice';
@@ -58,15 +56,6 @@ export default function EventDetailScreen({navigation, route}) {
   const menu = useEventMenu(eventId, eventQuery.data);
   const isDraft = eventQuery.data?.status === 'draft';
 
-  const menuButton = eventQuery.data && (
-    <IconButton
-      variant="header"
-      icon={EllipsisHorizontalIcon}
-      label={t('detail.menu')}
-      onPress={menu.open}
-    />
-  );
-
   const draftFooter = (
     <Columns>
       <Button
@@ -86,7 +75,7 @@ export default function EventDetailScreen({navigation, route}) {
 
   return (
     <Screen
-      header={<TopBar title={t('detail.title')} action={menuButton} />}
+      header={<TopBar title={t('detail.title')} action={menu.button} />}
       footer={isDraft && draftFooter}
       updatedAt={eventQuery.dataUpdatedAt}>
       <QueryState queries={[eventQuery]}>

@@ -8,9 +8,9 @@ import LockOpenIcon from 'react-native-heroicons/outline/LockOpenIcon';
 import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import uuid from 'react-native-uuid';
-import Dialog from '../../components/Dialog';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import ErrorNotice from '../../components/ErrorNotice';
-import MenuSheet from '../../components/MenuSheet';
+import MenuButton from '../../components/MenuButton';
 import Notice from '../../components/Notice';
 import {useChangeEventStatus, useDuplicateEvent} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
@@ -20,8 +20,8 @@ import {showToast} from '../../utils/toast';
 import DeleteEventDialog from './DeleteEventDialog';
 
 /**
- * The actions of Event detail's menu. The screen renders `overlays`, and
- * `statusNotice` for an action that is pending or has failed.
+ * The actions of Event detail's menu. The screen renders `button`, `overlays`,
+ * and `statusNotice` for an action that is pending or has failed.
  */
 export default function useEventMenu(eventId, event) {
   const {t} = useTranslation('events');
@@ -116,12 +116,6 @@ export default function useEventMenu(eventId, event) {
 
   const overlays = event && (
     <>
-      <MenuSheet
-        isOpen={openOverlay === 'menu'}
-        title={event.title || t('untitledEvent')}
-        items={items}
-        onClose={closeOverlay}
-      />
       <DeleteEventDialog
         isOpen={openOverlay === 'delete'}
         event={event}
@@ -129,7 +123,7 @@ export default function useEventMenu(eventId, event) {
         onDeleted={() => navigation.popTo('Tabs')}
       />
       {event.deadline !== null && (
-        <Dialog
+        <ConfirmDialog
           isOpen={openOverlay === 'moveDeadline'}
           icon={ClockIcon}
           tone="warning"
@@ -137,18 +131,17 @@ export default function useEventMenu(eventId, event) {
           message={t('reopen.message', {
             deadline: formatInstant(event.deadline, t, 'dayAndMonth'),
           })}
-          action={{
-            label: t('reopen.confirm'),
-            onPress: () => {
-              closeOverlay();
-              applyTransition('reopen');
-            },
-          }}
+          confirmLabel={t('reopen.confirm')}
+          onConfirmed={() => applyTransition('reopen')}
           onClose={closeOverlay}
         />
       )}
     </>
   );
 
-  return {open: () => setOpenOverlay('menu'), reopen, statusNotice, overlays};
+  const button = event && (
+    <MenuButton title={event.title || t('untitledEvent')} items={items} />
+  );
+
+  return {button, reopen, statusNotice, overlays};
 }

@@ -5,12 +5,7 @@ import ChoiceRow from '../../components/ChoiceRow';
 import ListCard from '../../components/ListCard';
 import Section from '../../components/Section';
 import {createStyles} from '../../theme';
-
-function toggleValue(values, value) {
-  return values.includes(value)
-    ? values.filter(other => other !== value)
-    : [...values, value];
-}
+import {toggleValue} from '../../utils/toggleValue';
 
 /** `classGroups` is the result of `groupByClass`; no `classKeys` means all. */
 export function ClassFilter({classGroups, classKeys, onChange}) {

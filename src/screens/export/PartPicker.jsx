@@ -4,7 +4,7 @@ import CheckMark from '../../components/CheckMark';
 import ChoiceRow from '../../components/ChoiceRow';
 import ListCard from '../../components/ListCard';
 import Section from '../../components/Section';
-import {joinParts} from '../../documents/formatting';
+import {joinParts} from '../../utils/formatting';
 
 /** `parts` is the result of `useParts`. */
 export default function PartPicker({parts, onChange}) {

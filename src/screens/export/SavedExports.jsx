@@ -4,9 +4,9 @@ import {useSelector} from 'react-redux';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
-import {joinParts} from '../../documents/formatting';
 import {selectSavedExports} from '../../store/exportsSlice';
 import {formatInstant} from '../../utils/dates';
+import {joinParts} from '../../utils/formatting';
 import {DOCUMENT_TYPES} from './documentTypes';
 
 /** `Bus 1 · 2 pages · 12 Mar, 09:12` */

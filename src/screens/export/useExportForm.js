@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {joinParts} from '../../documents/formatting';
 import {
   filterByClass,
   groupByClass,
@@ -10,6 +9,7 @@ import {
 } from '../../documents/participants';
 import useExport from '../../hooks/useExport';
 import {MAX_SIGNED_FORM_COUNT} from '../../services/documentService';
+import {joinParts} from '../../utils/formatting';
 import {DOCUMENT_TYPES} from './documentTypes';
 import useParts from './useParts';
 

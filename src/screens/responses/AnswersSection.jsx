@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import ListCard from '../../components/ListCard';
 import Section from '../../components/Section';
 import {createStyles} from '../../theme';
+import {formatAnswer} from '../../utils/formatting';
 
 function listAnswers(response, terms, t) {
   const transportRows = response.transport
@@ -15,10 +16,11 @@ function listAnswers(response, terms, t) {
         },
       ]
     : [];
-  const questionRows = terms.questions.map(({id, label, type}) => {
-    const answer = response.answers[id];
-    return {id, label, text: answer && type === 'yesno' ? t(answer) : answer};
-  });
+  const questionRows = terms.questions.map(question => ({
+    id: question.id,
+    label: question.label,
+    text: formatAnswer(question, response.answers[question.id], t),
+  }));
   // A guardian who declines is not asked the questions.
   return [...transportRows, ...questionRows].filter(
     row => row.text || response.authorized,

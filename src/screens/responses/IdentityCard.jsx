@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import {createStyles} from '../../theme';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import BadgeRow from './BadgeRow';
 import {getInitials} from './names';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import ArrowsPointingInIcon from 'react-native-heroicons/outline/ArrowsPointingInIcon';
 import {useMergeParticipants} from '../../hooks/useParticipants';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import {showToast} from '../../utils/toast';
 import MutationDialog from './MutationDialog';
 

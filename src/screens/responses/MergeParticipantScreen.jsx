@@ -1,10 +1,10 @@
+import useDialog from '../../hooks/useDialog';
 import useIsOnline from '../../hooks/useIsOnline';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import MergeDialog from './MergeDialog';
 import NamePicker from './NamePicker';
 import NameRow from './NameRow';
 import {formatGuardians} from './names';
-import useDialog from './useDialog';
 
 function listOtherParticipants({participants}, participantId) {
   return participants.filter(({id}) => id !== participantId);

@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import TopBar from '../../components/TopBar';
 import {useParticipants} from '../../hooks/useParticipants';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import CardList from './CardList';
 import MissingState from './MissingState';
 import NoMatchState from './NoMatchState';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import DocumentDuplicateIcon from 'react-native-heroicons/outline/DocumentDuplicateIcon';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
-import Sheet from '../../components/Sheet';
+import MenuSheet from '../../components/MenuSheet';
 import {useEvents} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import {formatDate} from '../../utils/dates';
@@ -21,7 +21,6 @@ export default function OtherEventPicker({eventId, onChoose}) {
   const {t} = useTranslation('responses');
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
-  const [chosenId, setChosenId] = useState(null);
   const {data: events = []} = useEvents();
   const sourceEvents = events.filter(
     event => event.id !== eventId && event.rosterCount > 0,
@@ -36,29 +35,19 @@ export default function OtherEventPicker({eventId, onChoose}) {
           icon={DocumentDuplicateIcon}
           title={t('import.fromEvent')}
           disabled={!isOnline}
-          onPress={() => {
-            setChosenId(null);
-            setIsOpen(true);
-          }}
+          onPress={() => setIsOpen(true)}
         />
       </ListCard>
-      <Sheet
+      <MenuSheet
         isOpen={isOpen}
         title={t('import.fromEvent')}
+        items={sourceEvents.map(event => ({
+          label: event.title || t('untitledEvent'),
+          subtitle: describeRoster(event, t),
+          onPress: () => onChoose(event.id),
+        }))}
         onClose={() => setIsOpen(false)}
-        onClosed={() => chosenId && onChoose(chosenId)}>
-        {sourceEvents.map(event => (
-          <ListRow
-            key={event.id}
-            title={event.title || t('untitledEvent')}
-            subtitle={describeRoster(event, t)}
-            onPress={() => {
-              setChosenId(event.id);
-              setIsOpen(false);
-            }}
-          />
-        ))}
-      </Sheet>
+      />
     </>
   );
 }

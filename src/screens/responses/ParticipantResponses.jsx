@@ -9,18 +9,18 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
 import TextLink from '../../components/TextLink';
+import useDialog from '../../hooks/useDialog';
 import useIsOnline from '../../hooks/useIsOnline';
 import {useSelectResponse, useSplitResponse} from '../../hooks/useParticipants';
 import {createStyles} from '../../theme';
 import {formatInstant} from '../../utils/dates';
 import {getErrorMessage} from '../../utils/errorMessages';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import {showToast} from '../../utils/toast';
 import AnswerBadge from './AnswerBadge';
 import BadgeRow from './BadgeRow';
 import {getAnswer} from './filterResponses';
 import MutationDialog from './MutationDialog';
-import useDialog from './useDialog';
 
 function ResponseCard({response, participant, kind, children}) {
   const styles = useStyles();

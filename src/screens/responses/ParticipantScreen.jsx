@@ -10,19 +10,19 @@ import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import TopBar from '../../components/TopBar';
+import useDialog from '../../hooks/useDialog';
 import {useEvent} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import {useParticipants} from '../../hooks/useParticipants';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import {useResponses} from '../../hooks/useResponses';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import AnswerBadge from './AnswerBadge';
 import IdentityCard from './IdentityCard';
 import MergeDialog from './MergeDialog';
 import MissingState from './MissingState';
 import ParticipantResponses from './ParticipantResponses';
 import RosterLinkSection from './RosterLinkSection';
-import useDialog from './useDialog';
 
 function ParticipantContent({event, participant, responses, participantList}) {
   const {t} = useTranslation('responses');

@@ -5,11 +5,11 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
+import useDialog from '../../hooks/useDialog';
 import useIsOnline from '../../hooks/useIsOnline';
 import {useEraseResponse} from '../../hooks/useResponses';
 import {showToast} from '../../utils/toast';
 import MutationDialog from './MutationDialog';
-import useDialog from './useDialog';
 import VoidDialog from './VoidDialog';
 
 /** The participant and Void for a valid response, and Erase for a void one. */

@@ -7,7 +7,7 @@ import Badge from '../../components/Badge';
 import Touchable from '../../components/Touchable';
 import {createStyles} from '../../theme';
 import {formatRelativeInstant} from '../../utils/dates';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import AnswerBadge from './AnswerBadge';
 import BadgeRow from './BadgeRow';
 import {getAnswer} from './filterResponses';

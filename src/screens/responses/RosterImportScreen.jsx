@@ -1,12 +1,12 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Dialog from '../../components/Dialog';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import useDialog from '../../hooks/useDialog';
 import {usePreviewRoster, useReplaceRoster} from '../../hooks/useRoster';
 import {showToast} from '../../utils/toast';
 import RosterPasteStep from './RosterPasteStep';
 import RosterPreviewStep from './RosterPreviewStep';
-import useDialog from './useDialog';
 
 export default function RosterImportScreen({navigation, route}) {
   const {eventId} = route.params;
@@ -56,18 +56,13 @@ export default function RosterImportScreen({navigation, route}) {
           previewRoster.reset();
         }}
       />
-      <Dialog
+      <ConfirmDialog
         isOpen={discardDialog.isOpen}
         title={t('import.discard.title')}
         message={t('import.discard.message')}
-        action={{
-          variant: 'danger',
-          label: t('import.discard.confirm'),
-          onPress: () => {
-            discardDialog.close();
-            navigation.dispatch(discardDialog.target);
-          },
-        }}
+        confirmLabel={t('import.discard.confirm')}
+        confirmVariant="danger"
+        onConfirmed={() => navigation.dispatch(discardDialog.target)}
         onClose={discardDialog.close}
       />
     </>

@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import TextLink from '../../components/TextLink';
+import useDialog from '../../hooks/useDialog';
 import {createStyles} from '../../theme';
 import CardList from './CardList';
 import NameRow from './NameRow';
 import OptionSheet from './OptionSheet';
-import useDialog from './useDialog';
 import {formatGroupHeading} from './waitingRows';
 
 /**

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import useIsOnline from '../../hooks/useIsOnline';
 import {createStyles} from '../../theme';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import {formatGuardians} from './names';
 
 /**

@@ -1,5 +1,8 @@
-import {getClassKey} from '../../documents/participants';
-import {createSearchMatcher, normalizeText} from '../../utils/text';
+import {
+  createSearchMatcher,
+  getClassKey,
+  normalizeText,
+} from '../../utils/text';
 
 export const NO_FILTERS = {answer: null, transport: null, className: null};
 

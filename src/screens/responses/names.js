@@ -1,5 +1,8 @@
-import {getClassKey} from '../../documents/participants';
-import {createSearchMatcher, normalizeText} from '../../utils/text';
+import {
+  createSearchMatcher,
+  getClassKey,
+  normalizeText,
+} from '../../utils/text';
 
 /** `AS` for `Ana Clara de Souza`. */
 export function getInitials(name) {

@@ -1,5 +1,4 @@
-import {getClassKey} from '../../documents/participants';
-import {normalizeText} from '../../utils/text';
+import {getClassKey, normalizeText} from '../../utils/text';
 
 export const MAX_ROSTER_SIZE = 2000;
 

@@ -5,7 +5,7 @@ import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/Arrow
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
-import Dialog from '../../components/Dialog';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import {useSignOut} from '../../hooks/useAccount';
@@ -45,12 +45,13 @@ export default function AccountCard({user}) {
         actionLabel={t('save')}
         onClose={closeDialog}
       />
-      <Dialog
+      <ConfirmDialog
         isOpen={openDialog === 'signOut'}
         icon={ArrowRightStartOnRectangleIcon}
         title={t('signOutTitle')}
         message={t('signOutMessage')}
-        action={{label: t('signOut'), onPress: () => signOut.mutate()}}
+        confirmLabel={t('signOut')}
+        onConfirmed={() => signOut.mutate()}
         onClose={closeDialog}
       />
     </>

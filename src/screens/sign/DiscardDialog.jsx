@@ -1,33 +1,24 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Dialog from '../../components/Dialog';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import useDialog from '../../hooks/useDialog';
 
 /** Asks before the screen is left while `hasInput`. */
 export default function DiscardDialog({hasInput}) {
   const {t} = useTranslation('sign');
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  const confirmedAction = useRef(null);
-  usePreventRemove(hasInput, ({data}) => setBlockedAction(data.action));
+  const dialog = useDialog();
+  usePreventRemove(hasInput, ({data}) => dialog.open(data.action));
   return (
-    <Dialog
-      isOpen={blockedAction !== null}
+    <ConfirmDialog
+      isOpen={dialog.isOpen}
       title={t('paper.discardTitle')}
       message={t('paper.discardMessage')}
       cancelLabel={t('paper.keepEditing')}
-      action={{
-        variant: 'danger',
-        label: t('paper.discard'),
-        onPress: () => {
-          confirmedAction.current = blockedAction;
-          setBlockedAction(null);
-        },
-      }}
-      onClose={() => setBlockedAction(null)}
-      onClosed={() =>
-        confirmedAction.current && navigation.dispatch(confirmedAction.current)
-      }
+      confirmLabel={t('paper.discard')}
+      confirmVariant="danger"
+      onClose={dialog.close}
+      onConfirmed={() => navigation.dispatch(dialog.target)}
     />
   );
 }

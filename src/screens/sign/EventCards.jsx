@@ -8,7 +8,7 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import IconCircle from '../../components/IconCircle';
-import InviteImage from '../../components/InviteImage';
+import InvitationCard from '../../components/InvitationCard';
 import {buildMediaUrl} from '../../services/mediaService';
 import {createStyles} from '../../theme';
 import {formatDate, formatInstant, formatTimeRange} from '../../utils/dates';
@@ -53,35 +53,29 @@ export function EventDetailsCard({event, changedDetails}) {
     },
   ].filter(fact => fact.value);
   return (
-    <Card style={styles.card}>
-      {event.inviteImageKey !== null && (
-        <InviteImage
-          uri={buildMediaUrl(event.inviteImageKey)}
-          style={styles.invitation}
-        />
-      )}
-      <View style={styles.body}>
-        <View style={styles.heading}>
-          <AppText role="heading" variant="title">
-            {event.title}
+    <InvitationCard
+      hasInvitation={event.inviteImageKey !== null}
+      uri={buildMediaUrl(event.inviteImageKey)}>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {event.title}
+        </AppText>
+        {Boolean(event.organizerName) && (
+          <AppText variant="secondary" color="textSecondary">
+            {t('event.organizedBy', {name: event.organizerName})}
           </AppText>
-          {Boolean(event.organizerName) && (
-            <AppText variant="secondary" color="textSecondary">
-              {t('event.organizedBy', {name: event.organizerName})}
-            </AppText>
-          )}
-        </View>
-        {facts.map(({name, icon, value}) => (
-          <Fact
-            key={name}
-            icon={icon}
-            label={t(`event.${name}`)}
-            value={value}
-            isChanged={changedDetails.includes(name)}
-          />
-        ))}
+        )}
       </View>
-    </Card>
+      {facts.map(({name, icon, value}) => (
+        <Fact
+          key={name}
+          icon={icon}
+          label={t(`event.${name}`)}
+          value={value}
+          isChanged={changedDetails.includes(name)}
+        />
+      ))}
+    </InvitationCard>
   );
 }
 
@@ -105,13 +99,7 @@ export function TermsCard({event, changedDetails}) {
   );
 }
 
-const useStyles = createStyles(({spacing, radii}) => ({
-  card: {gap: 0, padding: 0},
-  invitation: {
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  body: {gap: spacing.md, padding: spacing.lg},
+const useStyles = createStyles(({spacing}) => ({
   heading: {gap: 2, marginBottom: 2},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   text: {flex: 1},

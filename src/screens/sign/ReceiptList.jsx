@@ -3,7 +3,7 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import {formatInstant} from '../../utils/dates';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import DecisionIcon from './DecisionIcon';
 import {getDecisionKey} from './messages';
 

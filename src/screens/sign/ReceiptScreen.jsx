@@ -17,7 +17,7 @@ import {usePublicEvent} from '../../hooks/usePublicEvent';
 import {openDraft} from '../../store/guardianThunks';
 import {createStyles} from '../../theme';
 import {formatInstant} from '../../utils/dates';
-import {formatParticipant} from '../../utils/eventSummary';
+import {formatParticipant} from '../../utils/formatting';
 import ReceiptHeader from './ReceiptHeader';
 
 const CARD_OVERLAP = 40;

@@ -9,6 +9,7 @@ import EmptyState from '../../components/EmptyState';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
+import TitleLink from '../../components/TitleLink';
 import {
   guardianDataCleared,
   selectEditedDrafts,
@@ -16,7 +17,6 @@ import {
 } from '../../store/guardianSlice';
 import {formatDate} from '../../utils/dates';
 import ForgetDialog from './ForgetDialog';
-import TitleLink from './TitleLink';
 
 const MIN_WIDTH_FOR_AVATAR = 360;
 const STATUS_TONES = {unfinished: 'warning', signed: 'success'};

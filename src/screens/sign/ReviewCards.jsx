@@ -5,10 +5,11 @@ import Card from '../../components/Card';
 import ExpandableText from '../../components/ExpandableText';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
+import TitleLink from '../../components/TitleLink';
 import {formatDate, formatTimeRange} from '../../utils/dates';
+import {joinParts} from '../../utils/formatting';
 import DecisionIcon from './DecisionIcon';
 import {getDecisionKey} from './messages';
-import TitleLink from './TitleLink';
 
 /** What the guardian is about to sign: the decision, the event and its terms. */
 export default function ReviewCards({event, values, onChange}) {
@@ -26,7 +27,7 @@ export default function ReviewCards({event, values, onChange}) {
           title={t(getDecisionKey(event, values, 'summary'), {
             name: participantName.trim(),
           })}
-          subtitle={choices.filter(Boolean).join(' · ')}
+          subtitle={joinParts(choices)}
           trailing={
             <TitleLink label={t('signature.change')} onPress={onChange} />
           }

@@ -6,9 +6,9 @@ import Card from '../../components/Card';
 import Field from '../../components/Field';
 import Icon from '../../components/Icon';
 import SignatureImage from '../../components/SignatureImage';
+import TitleLink from '../../components/TitleLink';
 import Touchable from '../../components/Touchable';
 import {createStyles} from '../../theme';
-import TitleLink from './TitleLink';
 
 /** Shows the drawn `signature`; a tap opens the pad. */
 export default function SignatureCard({

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import Dialog from '../../components/Dialog';
+import Dialog from './Dialog';
 
 /**
  * A Dialog that calls `onConfirmed` or `onCancelled` once it has closed, when

@@ -1,5 +1,5 @@
-import TextLink from '../../components/TextLink';
-import {createStyles} from '../../theme';
+import TextLink from './TextLink';
+import {createStyles} from '../theme';
 
 /** A quiet action beside a title. Its touch target adds no height to the row. */
 export default function TitleLink(linkProps) {

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/EllipsisHorizontalIcon';
-import IconButton from '../../components/IconButton';
-import MenuSheet from '../../components/MenuSheet';
+import IconButton from './IconButton';
+import MenuSheet from './MenuSheet';
 
 /** A top bar's button with the MenuSheet that it opens. */
 export default function MenuButton({title, items}) {
-  const {t} = useTranslation('responses');
+  const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
