@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   filterByClass,
@@ -37,6 +37,16 @@ function findBlocker({type, participants, formCount, isSplit}, t) {
   return null;
 }
 
+function selectClasses(allParticipants, event, chosenKeys) {
+  const classGroups = groupByClass(allParticipants, event);
+  // A class leaves the filter when its last response is voided.
+  const classKeys = chosenKeys.filter(key =>
+    classGroups.some(group => group.key === key),
+  );
+  const participants = filterByClass(allParticipants, classKeys);
+  return {classGroups, classKeys, participants};
+}
+
 /** The organizer's choices on the Export screen, and the export they start. */
 export default function useExportForm(event, allParticipants) {
   const {t} = useTranslation('export');
@@ -44,12 +54,11 @@ export default function useExportForm(event, allParticipants) {
   const [values, setValues] = useState(INITIAL_VALUES);
   const {type, questionIds} = values;
   const {hasOptions} = DOCUMENT_TYPES[type];
-  const classGroups = groupByClass(allParticipants, event);
-  // A class leaves the filter when its last response is voided.
-  const classKeys = values.classKeys.filter(key =>
-    classGroups.some(group => group.key === key),
+  // Memoized because typing the heading would normalize every row's class.
+  const {classGroups, classKeys, participants} = useMemo(
+    () => selectClasses(allParticipants, event, values.classKeys),
+    [allParticipants, event, values.classKeys],
   );
-  const participants = filterByClass(allParticipants, classKeys);
   const formCount = listResponseIds(participants).length;
   const parts = useParts(participants, event);
   const isSplit = type === 'signedForms' && parts.list.length > 0;

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {listResponseIds} from '../../documents/participants';
 import {
   DEFAULT_PART_SIZE,
@@ -22,10 +22,12 @@ export default function useParts(participants, event) {
   const [state, setState] = useState(INITIAL_STATE);
   const {reducedPartSize, fixedParts, exportedIndexes} = state;
   const updateState = changes => setState(value => ({...value, ...changes}));
+  const isOversized = useMemo(
+    () => hasOversizedClass(participants, event),
+    [participants, event],
+  );
   const isSplit =
-    reducedPartSize !== null ||
-    fixedParts.length > 0 ||
-    hasOversizedClass(participants, event);
+    reducedPartSize !== null || fixedParts.length > 0 || isOversized;
   const partSize = reducedPartSize ?? DEFAULT_PART_SIZE;
   const list = isSplit ? planParts({participants, partSize, fixedParts}) : [];
   const selectedIndex = Math.min(state.selectedIndex, list.length - 1);
