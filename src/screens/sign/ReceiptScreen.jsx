@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
 import DocumentArrowDownIcon from 'react-native-heroicons/outline/DocumentArrowDownIcon';
@@ -65,7 +66,13 @@ export default function ReceiptScreen({navigation, route}) {
   const receipt = useSelector(state =>
     state.guardian.receipts.find(stored => stored.receiptNo === receiptNo),
   );
+
   // A correction that was still being sent has replaced this receipt.
+  useEffect(() => {
+    if (!receipt) {
+      navigation.popTo('PublicEvent', {code});
+    }
+  }, [receipt, navigation, code]);
   if (!receipt) {
     return null;
   }
