@@ -7,7 +7,7 @@ import {
   openResponses,
   recordPaperAnswer,
 } from '../../testing/responseScenarios';
-import * as eventSummary from '../../utils/eventSummary';
+import * as formatting from '../../utils/formatting';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,7 +39,7 @@ test('a live update in a list of 500 renders the new row and no other', async ()
   await waitUntilLive(scenario.event);
   await screen.findByText('500 answered');
   // Each render of a row formats its name once.
-  const formatParticipant = jest.spyOn(eventSummary, 'formatParticipant');
+  const formatParticipant = jest.spyOn(formatting, 'formatParticipant');
   const request = jest.spyOn(api, 'request');
   await server.sign(scenario.event, {participantName: 'Ana Souza'});
   await screen.findByText('501 answered');
