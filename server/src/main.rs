@@ -13,6 +13,11 @@ use podeir_server::state::AppState;
 use podeir_server::{openapi, server};
 use tokio::net::TcpListener;
 
+// SQLx allocates each column on the connection's thread and frees it on another, which is slow
+// with glibc's allocator. The `override` feature makes SQLite use this one too.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 /// The Pode Ir server
 #[derive(Parser)]
 #[command(version)]
