@@ -67,26 +67,12 @@ async fn upload_media(
     address: ClientAddress,
     multipart: Result<Multipart, MultipartRejection>,
 ) -> ApiResult<(StatusCode, Json<UploadedMedia>)> {
-    state.rate_limiters.uploads.check(address)?;
     let mut multipart = multipart?;
-    let mut target = user.map(|BrowserUser(user)| UploadTarget::Invitation(user.id));
-    while let Some(field) = multipart.next_field().await? {
-        match field.name() {
-            Some("eventCode") => {
-                let code_text = field.text().await?;
-                target = Some(authorize_signature(&state, address, &code_text).await?);
-            }
-            Some("file") => {
-                let target = target.ok_or(ApiError::Unauthorized)?;
-                let content = read_file(field, target.kind().max_byte_count()).await?;
-                let key = store_upload(&state, target, address, content).await?;
-                return Ok((StatusCode::CREATED, Json(UploadedMedia { key })));
-            }
-            _ => break,
-        }
-    }
-    target.ok_or(ApiError::Unauthorized)?;
-    Err(ApiError::field("file", FieldErrorCode::Required))
+    let result = receive_upload(&state, user, address, &mut multipart).await;
+    // A client that is still sending can see an early refusal as a network failure, so the rest
+    // of the body is read and discarded, up to the body limit.
+    while let Ok(Some(_)) = multipart.next_field().await {}
+    Ok((StatusCode::CREATED, Json(UploadedMedia { key: result? })))
 }
 
 /// Get an invitation or a signature
@@ -119,6 +105,32 @@ async fn get_media_preview(
     headers: HeaderMap,
 ) -> ApiResult<Response> {
     serve_image(&state, user, &key, Variant::Preview, &headers).await
+}
+
+async fn receive_upload(
+    state: &AppState,
+    user: Option<BrowserUser>,
+    address: ClientAddress,
+    multipart: &mut Multipart,
+) -> ApiResult<MediaKey> {
+    state.rate_limiters.uploads.check(address)?;
+    let mut target = user.map(|BrowserUser(user)| UploadTarget::Invitation(user.id));
+    while let Some(field) = multipart.next_field().await? {
+        match field.name() {
+            Some("eventCode") => {
+                let code_text = field.text().await?;
+                target = Some(authorize_signature(state, address, &code_text).await?);
+            }
+            Some("file") => {
+                let target = target.ok_or(ApiError::Unauthorized)?;
+                let content = read_file(field, target.kind().max_byte_count()).await?;
+                return store_upload(state, target, address, content).await;
+            }
+            _ => break,
+        }
+    }
+    target.ok_or(ApiError::Unauthorized)?;
+    Err(ApiError::field("file", FieldErrorCode::Required))
 }
 
 async fn authorize_signature(

@@ -268,3 +268,14 @@ async fn attached_uploads_use_no_quota() {
             .await;
     }
 }
+
+#[tokio::test]
+async fn a_refused_upload_is_read_to_its_end() {
+    let app = TestApp::start().await;
+    let content = pad_image(build_signature_png(), MAX_SIGNATURE_BYTES);
+    let parts = [("eventCode", b"K7P2QX".as_slice()), ("file", &content)];
+
+    let (status, unread_count) = app.post("/media").multipart(&parts).send_in_chunks().await;
+
+    assert_eq!((status.as_u16(), unread_count), (404, 0));
+}

@@ -1,10 +1,14 @@
+use std::convert::Infallible;
 use std::net::SocketAddr;
+use std::sync::Arc;
+use std::sync::atomic::{AtomicUsize, Ordering};
 
 use axum::Router;
 use axum::body::{Body, Bytes, to_bytes};
 use axum::extract::ConnectInfo;
 use axum::http::request::Builder;
 use axum::http::{HeaderMap, Method, Request, StatusCode};
+use futures_util::{FutureExt, StreamExt, stream};
 use serde_json::Value;
 use tower::ServiceExt;
 
@@ -78,6 +82,20 @@ impl TestRequest {
             &format!("multipart/form-data; boundary={MULTIPART_BOUNDARY}"),
             body,
         )
+    }
+
+    /// Sends the body in chunks, as a network does. Returns the status and the unread byte count.
+    pub async fn send_in_chunks(self) -> (StatusCode, usize) {
+        let unread_count = Arc::new(AtomicUsize::new(self.body.len()));
+        let shared_count = unread_count.clone();
+        let chunks: Vec<Vec<u8>> = self.body.chunks(4096).map(Vec::from).collect();
+        let body = stream::iter(chunks).then(move |chunk| {
+            shared_count.fetch_sub(chunk.len(), Ordering::Relaxed);
+            tokio::task::yield_now().map(|()| Ok::<_, Infallible>(chunk))
+        });
+        let request = self.builder.body(Body::from_stream(body)).unwrap();
+        let response = self.router.oneshot(request).await.unwrap();
+        (response.status(), unread_count.load(Ordering::Relaxed))
     }
 
     pub async fn send(self) -> TestResponse {
