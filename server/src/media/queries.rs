@@ -63,10 +63,12 @@ pub(super) async fn insert_upload(
     expires_at: DateTime<Utc>,
 ) -> sqlx::Result<MediaKey> {
     let key = MediaKey::generate();
-    let media_id = sqlx::query!(
+    // Two statements in one query are one round trip to the connection's thread.
+    sqlx::query!(
         "INSERT INTO media (key, kind, event_id, uploader_id, client_address, expires_at,
             byte_count, content_hash)
-        VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?);
+        INSERT INTO media_contents (media_id, preview, content) VALUES (last_insert_rowid(), ?, ?)",
         key,
         image.kind,
         origin.event_id,
@@ -75,13 +77,6 @@ pub(super) async fn insert_upload(
         expires_at,
         image.count_bytes(),
         image.content_hash,
-    )
-    .execute(&mut *connection)
-    .await?
-    .last_insert_rowid();
-    sqlx::query!(
-        "INSERT INTO media_contents (media_id, preview, content) VALUES (?, ?, ?)",
-        media_id,
         image.preview,
         image.content,
     )

@@ -12,9 +12,13 @@ pub async fn list_responses(
     owner_id: UserId,
     event_id: EventId,
 ) -> ApiResult<Vec<Response>> {
-    let mut connection = state.database.begin_snapshot().await?;
-    events::queries::get_owned_event(&mut connection, owner_id, event_id).await?;
-    Ok(queries::list_responses(&mut connection, event_id).await?)
+    let mut connection = state.database.acquire_reader().await?;
+    let responses = queries::list_owned_responses(&mut connection, owner_id, event_id).await?;
+    if responses.is_empty() {
+        // Tells an event without responses from one that the organizer does not own.
+        events::queries::get_owned_event(&mut connection, owner_id, event_id).await?;
+    }
+    Ok(responses)
 }
 
 pub async fn get_response(

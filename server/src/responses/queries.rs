@@ -57,6 +57,21 @@ pub async fn list_responses(
         .await
 }
 
+/// Like [`list_responses`], and returns none for another organizer's event.
+pub(super) async fn list_owned_responses(
+    connection: &mut SqliteConnection,
+    owner_id: UserId,
+    event_id: EventId,
+) -> sqlx::Result<Vec<Response>> {
+    select_responses!(
+        "event_id = (SELECT id FROM events WHERE id = ? AND owner_id = ?) ORDER BY sequence DESC",
+        event_id,
+        owner_id
+    )
+    .fetch_all(connection)
+    .await
+}
+
 /// Returns at most `limit` valid responses, oldest first.
 pub async fn list_valid_responses_page(
     connection: &mut SqliteConnection,

@@ -14,14 +14,15 @@ const LARGE_TABLES: [&str; 5] = [
 /// A partial index that holds only the rows awaiting erasure.
 const ERASURE_SCAN: &str = "SCAN media USING INDEX deleted_media";
 
-/// Returns the SQL of every compile-time checked query.
+/// Returns each statement of every compile-time checked query.
 fn read_checked_queries() -> Vec<String> {
     let entries = std::fs::read_dir(concat!(env!("CARGO_MANIFEST_DIR"), "/.sqlx")).unwrap();
     entries
-        .map(|entry| {
+        .flat_map(|entry| {
             let text = std::fs::read_to_string(entry.unwrap().path()).unwrap();
             let description: Value = serde_json::from_str(&text).unwrap();
-            get_string(&description, "query").to_owned()
+            let statements = get_string(&description, "query").split(';');
+            statements.map(str::to_owned).collect::<Vec<_>>()
         })
         .collect()
 }
