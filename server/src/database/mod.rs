@@ -11,7 +11,7 @@ use anyhow::{Context, ensure};
 use sqlx::migrate::Migrator;
 use sqlx::pool::PoolConnection;
 use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
-use sqlx::{ConnectOptions, Sqlite, SqliteConnection, SqlitePool, Transaction};
+use sqlx::{ConnectOptions, Connection, Sqlite, SqliteConnection, SqlitePool, Transaction};
 
 use crate::error::ApiResult;
 pub use backup::create_backup;
@@ -24,6 +24,8 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 const READER_COUNT: u32 = 4;
 /// Bounds the wait for a lock or a reader, well under the clients' 15 s timeout.
 const WAIT_TIMEOUT: Duration = Duration::from_secs(5);
+/// Four times the default, so that a checkpoint writes a busy index page once for more commits.
+const CHECKPOINT_PAGE_COUNT: u32 = 4000;
 /// Rows cross from the connection's thread through a channel of this size.
 const ROW_BUFFER_SIZE: usize = 1024;
 
@@ -37,7 +39,7 @@ impl Database {
     /// Opens the database at `database_url`, creating it when absent, and runs the migrations.
     pub async fn open(database_url: &str) -> anyhow::Result<Self> {
         let options = parse_database_url(database_url)?;
-        let mut connection = options
+        let writer_options = options
             .clone()
             .create_if_missing(true)
             .journal_mode(SqliteJournalMode::Wal)
@@ -46,6 +48,8 @@ impl Database {
             .pragma("secure_delete", "ON")
             // Savepoint journals hold old page images, which must not reach a temporary file.
             .pragma("temp_store", "MEMORY")
+            .pragma("wal_autocheckpoint", CHECKPOINT_PAGE_COUNT.to_string());
+        let mut connection = writer_options
             .connect()
             .await
             .with_context(|| format!("cannot open DATABASE_URL {database_url}"))?;
@@ -59,7 +63,8 @@ impl Database {
             .acquire_timeout(WAIT_TIMEOUT)
             .test_before_acquire(false)
             .connect_lazy_with(options.read_only(true).row_buffer_size(ROW_BUFFER_SIZE));
-        let writer = Writer::spawn(connection);
+        let writer = Writer::spawn(writer_options).await?;
+        connection.close().await?;
         Ok(Self {
             url: database_url.to_owned(),
             readers,

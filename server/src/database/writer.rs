@@ -1,4 +1,4 @@
-//! Group commit: one task runs the queued closures in one transaction, each in a savepoint, so
+//! Group commit: one thread runs the queued closures in one transaction, each in a savepoint, so
 //! that concurrent writes share one `fsync`.
 
 use std::panic::{AssertUnwindSafe, catch_unwind};
@@ -6,7 +6,9 @@ use std::panic::{AssertUnwindSafe, catch_unwind};
 use anyhow::anyhow;
 use futures_util::FutureExt;
 use futures_util::future::BoxFuture;
-use sqlx::{Connection, SqliteConnection};
+use rand::seq::IndexedRandom;
+use sqlx::sqlite::SqliteConnectOptions;
+use sqlx::{ConnectOptions, Connection, SqliteConnection};
 use tokio::sync::{mpsc, oneshot};
 
 use super::Housekeeping;
@@ -53,10 +55,26 @@ pub struct Writer {
 }
 
 impl Writer {
-    pub fn spawn(connection: SqliteConnection) -> Self {
+    /// Starts the writer's thread and opens its connection from there.
+    pub async fn spawn(options: SqliteConnectOptions) -> anyhow::Result<Self> {
         let (queue, commands) = mpsc::channel(WRITE_QUEUE_CAPACITY);
-        tokio::spawn(run_commands(connection, commands));
-        Self { queue }
+        let (ready_sender, ready) = oneshot::channel();
+        let runtime = tokio::runtime::Handle::current();
+        let thread = std::thread::Builder::new().name("database-writer".into());
+        thread.spawn(move || {
+            pin_current_thread();
+            match runtime.block_on(options.connect()) {
+                Ok(connection) => {
+                    ready_sender.send(Ok(())).ok();
+                    runtime.block_on(run_commands(connection, commands));
+                }
+                Err(error) => {
+                    ready_sender.send(Err(error)).ok();
+                }
+            }
+        })?;
+        ready.await??;
+        Ok(Self { queue })
     }
 
     pub async fn write<T, F, A>(&self, closure: F, after_commit: A) -> ApiResult<T>
@@ -105,6 +123,16 @@ impl Writer {
         self.queue
             .try_send(command)
             .map_err(|_| ApiError::Unavailable)
+    }
+}
+
+/// The writer and SQLx's connection thread take turns at every statement. On Linux that thread
+/// inherits this affinity, so a turn is a context switch instead of a wake-up of an idle core.
+/// Where affinity cannot be set, writes are only slower.
+fn pin_current_thread() {
+    let core_ids = core_affinity::get_core_ids().unwrap_or_default();
+    if let Some(&core_id) = core_ids.choose(&mut rand::rng()) {
+        core_affinity::set_for_current(core_id);
     }
 }
 
