@@ -120,6 +120,23 @@ test('the steps can be completed with a keyboard', async ({page, form}) => {
   await expect(page.getByText('4A · School bus')).toBeVisible();
 });
 
+test('a deleted event’s link removes its answers from the browser', async ({
+  page,
+  form,
+  organizer,
+  event,
+}) => {
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await form.fillAndSign({participantName: 'João Lima'});
+  await form.submitForReceipt();
+  expect(await readStorage()).toContain('João Lima');
+  await organizer.request('DELETE', `/events/${event.id}`);
+
+  await page.reload();
+
+  await expect.poll(readStorage).toBe('{}');
+});
+
 test('a typed code opens its event from “Event not found”', async ({
   page,
   server,

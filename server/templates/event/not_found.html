@@ -3,6 +3,10 @@
 
 {% block title %}{{ page.translate("form.not_found.title") }}{% endblock %}
 
+{% block assets %}
+  <script defer src="{{ page.get_asset_url("not-found.js")? }}"></script>
+{% endblock %}
+
 {% block content %}
 {{ ui::empty_state("search", page.translate("form.not_found.title"), page.translate("form.not_found.message")) }}
 <form class="card stack" action="/e">

@@ -1,0 +1,9 @@
+// Entry of "Event not found". A deleted event has no page from which its
+// answers could be forgotten, so they leave the browser here.
+import {parseEventCode} from '../src/utils/eventCode';
+import {writeStorage} from './form/storage';
+
+const eventCode = parseEventCode(window.location.pathname);
+if (eventCode) {
+  writeStorage(eventCode, null);
+}
