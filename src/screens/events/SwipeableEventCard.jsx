@@ -1,10 +1,10 @@
 import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Swipeable} from 'react-native-gesture-handler';
+import {View} from 'react-native';
+import {RectButton, Swipeable} from 'react-native-gesture-handler';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
 import {createStyles} from '../../theme';
 import EventCard from './EventCard';
 
@@ -20,17 +20,16 @@ function SwipeableEventCard({event, onOpen, onDelete}) {
     onDelete(event);
   };
 
+  // A Pressable measures its position without the swipe's native transform.
   const renderDeleteAction = () => (
-    <Touchable
-      aria-hidden
-      tabIndex={-1}
-      onPress={handleDelete}
-      style={styles.action}>
-      <Icon icon={TrashIcon} color="onPrimary" size={24} />
-      <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={1.3}>
-        {t('delete')}
-      </AppText>
-    </Touchable>
+    <View aria-hidden style={styles.action}>
+      <RectButton onPress={handleDelete} style={styles.button}>
+        <Icon icon={TrashIcon} color="onPrimary" size={24} />
+        <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={1.3}>
+          {t('delete')}
+        </AppText>
+      </RectButton>
+    </View>
   );
 
   return (
@@ -62,12 +61,16 @@ const useStyles = createStyles(({colors, spacing, radii}) => ({
   },
   action: {
     width: 92,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
+    overflow: 'hidden',
     marginVertical: 6,
     marginRight: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.danger,
+  },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
   },
 }));
