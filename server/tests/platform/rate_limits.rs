@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use futures_util::StreamExt;
 use podeir_server::jobs::run_maintenance;
 use podeir_server::text::EventCode;
 use serde_json::json;
@@ -86,18 +87,21 @@ async fn a_repeated_unknown_code_counts_once() {
 }
 
 #[tokio::test]
-async fn three_hundred_families_sign_from_one_network_at_once() {
+async fn three_hundred_families_sign_from_one_network_within_a_minute() {
     let app = TestApp::start().await;
     let user = app.sign_in(EMAIL).await;
     let event = app.publish_event(&user, json!({})).await;
 
-    futures_util::future::join_all((0..300).map(async |_| {
-        look_up_code(&app, get_string(&event, "code"), HOME_ADDRESS)
-            .await
-            .assert_status(200);
-        app.sign(&event, json!({})).await
-    }))
-    .await;
+    // The clock stands still, so no quota refills between the families.
+    let families = futures_util::stream::iter(0..300);
+    families
+        .for_each_concurrent(30, async |_| {
+            look_up_code(&app, get_string(&event, "code"), HOME_ADDRESS)
+                .await
+                .assert_status(200);
+            app.sign(&event, json!({})).await;
+        })
+        .await;
 
     assert_eq!(app.reload_event(&user, &event).await["responseCount"], 300);
 }
