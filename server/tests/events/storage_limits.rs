@@ -1,6 +1,6 @@
 //! What one account can store.
 
-use futures_util::future::join_all;
+use futures_util::{StreamExt, stream};
 use serde_json::json;
 
 use crate::support::build_event_input;
@@ -9,7 +9,8 @@ use crate::{start_with_open_event, start_with_organizer};
 #[tokio::test]
 async fn an_account_with_1000_events_adds_another_only_after_a_deletion() {
     let (app, organizer) = start_with_organizer().await;
-    let drafts = join_all((0..1000).map(|_| app.create_draft(&organizer, json!({})))).await;
+    let creations = stream::iter(0..1000).map(|_| app.create_draft(&organizer, json!({})));
+    let drafts: Vec<_> = creations.buffered(30).collect().await;
 
     let creation = app.post("/events").bearer(&organizer.token);
     let creation = creation.json(&build_event_input(json!({}))).send().await;

@@ -1,8 +1,8 @@
-//! The write function. These tests run on one thread, so writes that are joined share a batch.
+//! The write function.
 
 use std::pin::pin;
 
-use futures_util::future::join_all;
+use futures_util::future::{join, join_all, join3};
 use futures_util::poll;
 use podeir_server::database::WRITE_QUEUE_CAPACITY;
 use podeir_server::error::{ApiError, ApiResult};
@@ -26,6 +26,29 @@ async fn count_rows(app: &TestApp) -> i64 {
     app.count_rows("wrong_guesses").await
 }
 
+/// Occupies the writer until the returned sender is dropped.
+async fn block_writer(app: &TestApp) -> oneshot::Sender<()> {
+    let (started_sender, started) = oneshot::channel();
+    let (release_sender, release) = oneshot::channel();
+    let blocking_write = app.state.database.write(async move |_| {
+        started_sender.send(()).unwrap();
+        release.await.ok();
+        Ok(())
+    });
+    assert!(poll!(pin!(blocking_write)).is_pending());
+    started.await.unwrap();
+    release_sender
+}
+
+/// Queues all of `writes` before the writer takes the first, so that they share a batch.
+async fn queue_together<T>(app: &TestApp, writes: impl Future<Output = T>) -> T {
+    let release_sender = block_writer(app).await;
+    let mut writes = pin!(tokio::task::unconstrained(writes));
+    assert!(poll!(&mut writes).is_pending());
+    drop(release_sender);
+    writes.await
+}
+
 #[tokio::test]
 async fn an_error_rolls_back_its_own_closure_only() {
     let app = TestApp::start().await;
@@ -34,7 +57,8 @@ async fn an_error_rolls_back_its_own_closure_only() {
         Err::<(), _>(ApiError::NotFound)
     });
 
-    let results = tokio::join!(write_row(&app), failing_write, write_row(&app));
+    let writes = join3(write_row(&app), failing_write, write_row(&app));
+    let results = queue_together(&app, writes).await;
 
     assert!(matches!(results, (Ok(()), Err(ApiError::NotFound), Ok(()))));
     assert_eq!(count_rows(&app).await, 2);
@@ -48,7 +72,8 @@ async fn a_panic_rolls_back_its_own_closure_only() {
         panic!("expected by the test");
     });
 
-    let results = tokio::join!(write_row(&app), panicking_write, write_row(&app));
+    let writes = join3(write_row(&app), panicking_write, write_row(&app));
+    let results = queue_together(&app, writes).await;
 
     assert!(matches!(
         results,
@@ -66,7 +91,8 @@ async fn a_lost_transaction_fails_its_whole_batch_and_no_later_one() {
         Err::<(), _>(ApiError::Unavailable)
     });
 
-    let (before, _, after) = tokio::join!(write_row(&app), aborting_write, write_row(&app));
+    let writes = join3(write_row(&app), aborting_write, write_row(&app));
+    let (before, _, after) = queue_together(&app, writes).await;
     write_row(&app).await.unwrap();
 
     assert!(matches!(
@@ -91,7 +117,7 @@ async fn a_failed_commit_fails_its_whole_batch_and_runs_no_after_commit_action()
         Ok(())
     });
 
-    let results = tokio::join!(announced_write, violating_write);
+    let results = queue_together(&app, join(announced_write, violating_write)).await;
     write_row(&app).await.unwrap();
 
     assert!(matches!(
@@ -107,11 +133,13 @@ async fn the_after_commit_action_runs_when_the_caller_is_gone() {
     let app = TestApp::start().await;
     let (sender, receiver) = oneshot::channel();
 
+    let release_sender = block_writer(&app).await;
     let write = app
         .state
         .database
         .write_then(insert_row, |()| sender.send(()).unwrap());
     assert!(poll!(pin!(write)).is_pending());
+    drop(release_sender);
 
     receiver.await.unwrap();
     assert_eq!(count_rows(&app).await, 1);
@@ -122,7 +150,7 @@ async fn a_write_beyond_the_queue_capacity_is_refused() {
     let app = TestApp::start().await;
 
     let writes = join_all((0..=WRITE_QUEUE_CAPACITY).map(|_| write_row(&app)));
-    let results = tokio::task::unconstrained(writes).await;
+    let results = queue_together(&app, writes).await;
 
     assert!(matches!(
         results[WRITE_QUEUE_CAPACITY],
