@@ -46,7 +46,12 @@ export default function CodeCard({event}) {
           aria-label={t('detail.copyLink')}
           onPress={handleCopy}
           style={styles.link}>
-          <AppText variant="secondary" color="textSecondary" style={styles.url}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.url}>
             {event.publicUrl.replace(/^https?:\/\//, '')}
           </AppText>
           <Icon icon={Square2StackIcon} size={18} />
