@@ -24,10 +24,15 @@ function SwipeableEventCard({event, onOpen, onDelete}) {
   const renderDeleteAction = () => (
     <View aria-hidden style={styles.action}>
       <RectButton onPress={handleDelete} style={styles.button}>
-        <Icon icon={TrashIcon} color="onPrimary" size={24} />
-        <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={1.3}>
-          {t('delete')}
-        </AppText>
+        <View style={styles.label}>
+          <Icon icon={TrashIcon} color="onPrimary" size={24} />
+          <AppText
+            variant="label"
+            color="onPrimary"
+            maxFontSizeMultiplier={1.3}>
+            {t('delete')}
+          </AppText>
+        </View>
       </RectButton>
     </View>
   );
@@ -67,10 +72,6 @@ const useStyles = createStyles(({colors, spacing, radii}) => ({
     borderRadius: radii.card,
     backgroundColor: colors.danger,
   },
-  button: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
+  button: {flex: 1, justifyContent: 'center'},
+  label: {alignItems: 'center', gap: spacing.xs},
 }));
