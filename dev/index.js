@@ -4,7 +4,7 @@ import {createPreviewPlatform} from './platform';
 
 const platform = createPreviewPlatform();
 // The end-to-end tests set `podeIrApiUrl` to a server of their own.
-const config = {apiUrl: window.podeIrApiUrl ?? 'http://localhost:8080'};
+const config = {apiUrl: window.podeIrApiUrl ?? 'http://127.0.0.1:8080'};
 
 function Preview() {
   return <App platform={platform} config={config} />;

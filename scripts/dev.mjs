@@ -11,8 +11,8 @@ const expoEnvironment = {
 
 const ADDRESSES = `
   App preview    http://localhost:8082
-  Web platform   http://localhost:8080
-  Sample form    http://localhost:8080/e/K7P2QX
+  Web platform   http://127.0.0.1:8080
+  Sample form    http://127.0.0.1:8080/e/K7P2QX
   Metro (phones) http://localhost:8081
   Test login     professora@escola.example; its code is printed here
 
