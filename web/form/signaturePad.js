@@ -30,6 +30,11 @@ export function createSignaturePad(canvas, onChange) {
     pad.fromData(fitStrokes(pad.toData(), {width, height}));
   }
 
+  // Otherwise a fast stroke starts an invisible fling in Chromium, which then
+  // spends the next tap, on Clear or Done, to stop it.
+  canvas.addEventListener('touchmove', event => event.preventDefault(), {
+    passive: false,
+  });
   new ResizeObserver(resizeCanvas).observe(canvas);
   pad.addEventListener('endStroke', () => onChange([...pad.toData()]));
 
