@@ -8,6 +8,7 @@ import {
   MIN_POINT_DISTANCE,
   SIGNATURE_INK_COLOR,
 } from '../../src/utils/signature';
+import {preventFling} from '../../web/form/preventFling';
 
 function renderCroppedPng(strokes) {
   const {width, height, scale, offsetX, offsetY} = getCropGeometry(strokes);
@@ -40,6 +41,7 @@ export default function SignaturePad({ref, onChange}) {
       minDistance: MIN_POINT_DISTANCE,
     });
     pad.addEventListener('endStroke', () => handleStrokeEnd(pad.toData()));
+    preventFling(canvasRef.current);
     padRef.current = pad;
     return () => pad.off();
   }, []);

@@ -4,6 +4,7 @@ import {
   SIGNATURE_INK_COLOR,
   fitStrokes,
 } from '../../src/utils/signature';
+import {preventFling} from './preventFling';
 
 /**
  * Makes `canvas` a drawing surface that keeps its strokes when it is resized.
@@ -30,11 +31,7 @@ export function createSignaturePad(canvas, onChange) {
     pad.fromData(fitStrokes(pad.toData(), {width, height}));
   }
 
-  // Otherwise a fast stroke starts an invisible fling in Chromium, which then
-  // spends the next tap, on Clear or Done, to stop it.
-  canvas.addEventListener('touchmove', event => event.preventDefault(), {
-    passive: false,
-  });
+  preventFling(canvas);
   new ResizeObserver(resizeCanvas).observe(canvas);
   pad.addEventListener('endStroke', () => onChange([...pad.toData()]));
 
