@@ -9,7 +9,16 @@ import {
   previewPdf,
 } from './support/exportScreen';
 import {expect, test as appTest} from './support/fixtures';
-import {printPdf, readListNames, readListRows, sliceText} from './support/pdf';
+import {
+  listImages,
+  printPdf,
+  readListNames,
+  readListRows,
+  sliceText,
+} from './support/pdf';
+
+// The dev entry is unoptimized, so 500 signatures can outlast the default timeout.
+const EXPORT_TIMEOUT_MS = 90000;
 
 const test = appTest.extend({
   /** Exports through the real screen and prints the app's HTML. */
@@ -58,11 +67,13 @@ test('acceptance check 8: the bus list groups the authorized by transport', asyn
 
 for (const formCount of [1, 30, 500]) {
   test(`${formCount} signed forms with terms of 5,000 characters take one page each, in name order`, async ({
+    page,
     server,
     organizer,
     exportPdf,
   }) => {
     test.slow(formCount === 500);
+    page.setDefaultTimeout(EXPORT_TIMEOUT_MS);
     const event = await organizer.publishEvent({description: buildTerms(5000)});
     const names = listStudentNames(formCount);
     for (const batch of splitIntoChunks([...names].reverse(), 25)) {
@@ -77,9 +88,24 @@ for (const formCount of [1, 30, 500]) {
       pageCount: formCount,
       paperSize: 'A4',
     });
-    expect(pages.map(page => /Student \d+/.exec(page)[0])).toEqual(names);
+    expect(pages.map(text => /Student \d+/.exec(text)[0])).toEqual(names);
   });
 }
+
+test('a signature enters the PDF as one JPEG at its full resolution', async ({
+  server,
+  organizer,
+  exportPdf,
+}) => {
+  const event = await organizer.publishEvent();
+  await server.sign(event);
+
+  const {bytes} = await exportPdf(event, 'signedForms');
+
+  expect(listImages(bytes)).toEqual([
+    {width: 440, height: 130, encoding: 'jpeg'},
+  ]);
+});
 
 test('a signed form keeps the date and terms that it was signed under', async ({
   server,

@@ -93,7 +93,7 @@ test.describe('a signed form', () => {
     context,
   }) => {
     const {flatText} = await printForm(context, {
-      form: {source: 'paper', signaturePng: null, guardianPhone: null},
+      form: {source: 'paper', signatureJpeg: null, guardianPhone: null},
     });
 
     expect(flatText).toContain('Paper answer, recorded by the organizer');

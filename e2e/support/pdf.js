@@ -42,6 +42,15 @@ export async function printPdf(browserContext, html, {fontFamily} = {}) {
   };
 }
 
+/** Returns the size and encoding of each image in `pdf`, masks included. */
+export function listImages(pdf) {
+  const lines = runPoppler('pdfimages', ['-list', '-'], pdf).trim().split('\n');
+  return lines.slice(2).map(line => {
+    const [, , , width, height, , , , encoding] = line.trim().split(/ +/);
+    return {width: Number(width), height: Number(height), encoding};
+  });
+}
+
 /** Returns the cells of each numbered row in `text`, without the number. */
 export function readListRows(text) {
   return Array.from(text.matchAll(/^ *\d+ +(\p{Lu}.*)$/gmu), match =>

@@ -6,6 +6,7 @@ import {
   buildQuestion,
   buildSignedForm,
 } from '../testing/documentData';
+import {SIGNATURE_PNG} from '../testing/media';
 import {buildBlankForm} from './blankForm';
 import {buildFileName, formatZonedInstant} from './formatting';
 import {TEXT_STYLES} from './layout/styles';
@@ -27,14 +28,22 @@ test.each([
   expect(buildFileName(['Bus list', title])).toBe(expected);
 });
 
-test.each([null, '', 'bm90IGEgUE5H'])(
+test.each([null, '', btoa('not an image')])(
   'the signature %p fails the document',
-  signaturePng => {
-    expect(() => buildFormHtml({form: {signaturePng}})).toThrow(
+  signatureJpeg => {
+    expect(() => buildFormHtml({form: {signatureJpeg}})).toThrow(
       expect.objectContaining({code: 'signature_missing'}),
     );
   },
 );
+
+test('the PNG from a server that makes no JPEG is printed', () => {
+  const signaturePng = SIGNATURE_PNG.toString('base64');
+  const form = {signaturePng, signatureJpeg: undefined};
+  expect(buildFormHtml({form})).toContain(
+    `src="data:image/png;base64,${signaturePng}"`,
+  );
+});
 
 test('markup in any field stays text', () => {
   const markup = '<script>';

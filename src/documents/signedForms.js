@@ -2,7 +2,7 @@ import {formatAnswer, joinParts} from '../utils/formatting';
 import {formatPhone} from '../utils/phone';
 import DocumentError from './DocumentError';
 import {formatZonedInstant} from './formatting';
-import {createMark, createPngImage, createRule} from './layout/graphics';
+import {createImage, createMark, createRule} from './layout/graphics';
 import {createRow, createText} from './layout/rows';
 import {
   createSectionRow,
@@ -12,6 +12,7 @@ import {
   renderDocument,
 } from './pages';
 
+const JPEG_BASE64_PREFIX = '/9j/';
 const PNG_BASE64_PREFIX = 'iVBORw0KGgo';
 const SIGNATURE_HEIGHT = 45;
 
@@ -70,6 +71,20 @@ function listAnswerRows({answers, authorized}, {questions}, t) {
     : [];
 }
 
+function buildSignatureUri({id, signatureJpeg, signaturePng}) {
+  if (signatureJpeg?.startsWith(JPEG_BASE64_PREFIX)) {
+    return `data:image/jpeg;base64,${signatureJpeg}`;
+  }
+  // Server 1.0.0 ignores `signatureFormat` and sends the PNG.
+  if (signaturePng?.startsWith(PNG_BASE64_PREFIX)) {
+    return `data:image/png;base64,${signaturePng}`;
+  }
+  throw new DocumentError(
+    'signature_missing',
+    `Response ${id} has no JPEG or PNG signature`,
+  );
+}
+
 function listSignatureItems(form, t) {
   if (form.source === 'paper') {
     return [
@@ -77,14 +92,8 @@ function listSignatureItems(form, t) {
       createText('small', t('documents:paper.message')),
     ];
   }
-  if (!form.signaturePng?.startsWith(PNG_BASE64_PREFIX)) {
-    throw new DocumentError(
-      'signature_missing',
-      `Response ${form.id} has no PNG signature`,
-    );
-  }
   return [
-    createPngImage(form.signaturePng, SIGNATURE_HEIGHT),
+    createImage(buildSignatureUri(form), SIGNATURE_HEIGHT),
     createRule(2.25),
     createText('caption', t('common:signatureOf', {name: form.guardianName})),
   ];

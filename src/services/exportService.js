@@ -11,7 +11,7 @@ export const MAX_SIGNED_FORMS_PER_REQUEST = 100;
 export function listSignedForms(eventId, responseIds, {signal} = {}) {
   return sendRequest({
     url: `/events/${eventId}/signed-forms`,
-    params: {responseIds: responseIds.join(',')},
+    params: {responseIds: responseIds.join(','), signatureFormat: 'jpeg'},
     signal,
   });
 }

@@ -3,7 +3,7 @@
 import {randomUUID} from 'node:crypto';
 import {createI18n} from '../locales/createI18n';
 import {buildEventInput} from './apiClient';
-import {SIGNATURE_PNG} from './media';
+import {SIGNATURE_JPEG} from './media';
 
 const TERMS_PARAGRAPH =
   'Autorizo a participação do estudante na visita, com acompanhamento das professoras da turma. Declaro estar ciente do roteiro, dos horários de saída e de retorno e das regras de convivência. Em caso de emergência, autorizo a equipe a procurar atendimento médico e a avisar a família pelo telefone informado neste formulário. A escola não se responsabiliza por celulares ou objetos de valor levados ao passeio.';
@@ -54,7 +54,8 @@ export function buildSignedForm(overrides) {
     termsVersion: 1,
     contentHash: '0123456789abcdef'.repeat(4),
     signedAtLocal: '2027-05-03T21:15:42.123-03:00',
-    signaturePng: SIGNATURE_PNG.toString('base64'),
+    signaturePng: null,
+    signatureJpeg: SIGNATURE_JPEG.toString('base64'),
     ...overrides,
   };
 }

@@ -8,3 +8,6 @@ export const INVITATION_JPEG = readFileSync(INVITATION_PATH);
 export const SIGNATURE_PNG = readFileSync(
   path.join(FIXTURE_DIRECTORY, 'signature.png'),
 );
+export const SIGNATURE_JPEG = readFileSync(
+  path.join(FIXTURE_DIRECTORY, 'signature.jpg'),
+);

@@ -1,6 +1,8 @@
 use base64::Engine;
 use base64::prelude::BASE64_STANDARD;
 use chrono::{DateTime, FixedOffset};
+use chrono_tz::Tz;
+use futures_util::{StreamExt, TryStreamExt, stream};
 use serde::{Deserialize, Serialize};
 use sqlx::SqliteConnection;
 use utoipa::{IntoParams, ToSchema};
@@ -10,6 +12,7 @@ use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::events::queries::{get_owned_event, list_terms_versions};
 use crate::events::{EventId, TermsVersion};
 use crate::media::queries::find_content;
+use crate::media::{MAX_CONCURRENT_CONVERSIONS, create_print_copy};
 use crate::responses::queries::{list_valid_responses_by_id, list_valid_responses_page};
 use crate::responses::{Response, ResponseId};
 use crate::state::AppState;
@@ -25,6 +28,16 @@ pub struct SignedFormsQuery {
     limit: Option<u32>,
     /// At most 100 comma-separated ids, to which the result is restricted.
     response_ids: Option<String>,
+    /// `png`, the default, fills `signaturePng`; `jpeg` fills `signatureJpeg` instead.
+    #[param(inline)]
+    signature_format: Option<SignatureFormat>,
+}
+
+#[derive(Clone, Copy, Deserialize, ToSchema)]
+#[serde(rename_all = "lowercase")]
+enum SignatureFormat {
+    Png,
+    Jpeg,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -45,9 +58,13 @@ pub struct SignedFormPage {
 struct SignedForm {
     #[serde(flatten)]
     response: Response,
-    /// Base64. Null on paper.
+    /// The stored file, which the hash covers, in Base64. Null on paper, and with
+    /// `signatureFormat=jpeg`.
     #[schema(required)]
     signature_png: Option<String>,
+    /// A copy on white for printing, in Base64. Null on paper, and without `signatureFormat=jpeg`.
+    #[schema(required)]
+    signature_jpeg: Option<String>,
     /// `signedAt` with the offset of the event's zone.
     signed_at_local: DateTime<FixedOffset>,
 }
@@ -66,23 +83,16 @@ pub async fn list_signed_forms(
         return Err(ApiError::field("limit", FieldErrorCode::OutOfRange));
     }
 
-    let (responses, total_count) = match query
-        .response_ids
-        .as_deref()
-        .map(parse_response_ids)
-        .transpose()?
-    {
-        Some(ids) => {
+    let (responses, total_count) = match query.response_ids {
+        Some(text) => {
+            let ids = parse_response_ids(&text)?;
             let responses = list_valid_responses_by_id(&mut snapshot, event_id, &ids).await?;
             let total_count = responses.len() as u32;
-            (
-                responses
-                    .into_iter()
-                    .skip(offset as usize)
-                    .take(limit as usize)
-                    .collect(),
-                total_count,
-            )
+            let page = responses
+                .into_iter()
+                .skip(offset as usize)
+                .take(limit as usize);
+            (page.collect(), total_count)
         }
         None => (
             list_valid_responses_page(&mut snapshot, event_id, offset, limit).await?,
@@ -96,18 +106,25 @@ pub async fn list_signed_forms(
             .any(|response| response.terms_version == terms.version)
     });
 
-    let mut signed_forms = Vec::with_capacity(responses.len());
-    for response in responses {
-        let version = terms_versions
-            .iter()
-            .find(|terms| terms.version == response.terms_version);
-        let time_zone = version.map_or(event.details.time_zone, |version| version.terms.time_zone);
-        signed_forms.push(SignedForm {
-            signature_png: encode_signature(&mut snapshot, &response).await?,
-            signed_at_local: response.signed_at.with_timezone(&time_zone).fixed_offset(),
-            response,
-        });
+    let mut signatures = Vec::with_capacity(responses.len());
+    for response in &responses {
+        signatures.push(load_signature(&mut snapshot, response).await?);
     }
+    // Converting the signatures takes longer than the queries and needs no connection.
+    drop(snapshot);
+
+    let signature_format = query.signature_format.unwrap_or(SignatureFormat::Png);
+    let signed_forms = stream::iter(responses.into_iter().zip(signatures))
+        .map(|(response, signature)| {
+            let time_zone = terms_versions
+                .iter()
+                .find(|version| version.version == response.terms_version)
+                .map_or(event.details.time_zone, |version| version.terms.time_zone);
+            build_signed_form(response, time_zone, signature, signature_format)
+        })
+        .buffered(MAX_CONCURRENT_CONVERSIONS)
+        .try_collect()
+        .await?;
     Ok(SignedFormPage {
         responses: signed_forms,
         terms_versions,
@@ -132,15 +149,33 @@ fn parse_response_ids(text: &str) -> ApiResult<Vec<ResponseId>> {
 }
 
 /// A missing signature is an error, because the form would otherwise print as unsigned.
-async fn encode_signature(
+async fn load_signature(
     connection: &mut SqliteConnection,
     response: &Response,
-) -> ApiResult<Option<String>> {
+) -> ApiResult<Option<Vec<u8>>> {
     let Some(key) = &response.signature_key else {
         return Ok(None);
     };
     let content = find_content(connection, key).await?.ok_or_else(|| {
         anyhow::anyhow!("the signature of response {} has no content", response.id)
     })?;
-    Ok(Some(BASE64_STANDARD.encode(content)))
+    Ok(Some(content))
+}
+
+async fn build_signed_form(
+    response: Response,
+    time_zone: Tz,
+    signature: Option<Vec<u8>>,
+    signature_format: SignatureFormat,
+) -> ApiResult<SignedForm> {
+    let (png, jpeg) = match (signature, signature_format) {
+        (Some(png), SignatureFormat::Jpeg) => (None, Some(create_print_copy(png).await?)),
+        (png, _) => (png, None),
+    };
+    Ok(SignedForm {
+        signature_png: png.map(|content| BASE64_STANDARD.encode(content)),
+        signature_jpeg: jpeg.map(|content| BASE64_STANDARD.encode(content)),
+        signed_at_local: response.signed_at.with_timezone(&time_zone).fixed_offset(),
+        response,
+    })
 }

@@ -74,7 +74,7 @@ fn inspect_content(kind: MediaKind, content: Vec<u8>) -> ApiResult<InspectedImag
     })
 }
 
-fn decode_image(kind: MediaKind, content: &[u8]) -> Result<DynamicImage, ImageError> {
+pub(super) fn decode_image(kind: MediaKind, content: &[u8]) -> Result<DynamicImage, ImageError> {
     let format = match kind {
         MediaKind::Invitation => ImageFormat::Jpeg,
         MediaKind::Signature => ImageFormat::Png,

@@ -1,9 +1,10 @@
 use base64::Engine;
 use base64::prelude::BASE64_STANDARD;
+use image::{GenericImageView, ImageFormat};
 use serde_json::{Value, json};
 
-use crate::support::build_signature_png;
 use crate::support::trip::{Trip, pluck};
+use crate::support::{build_signature_png, get_string};
 
 #[tokio::test]
 async fn a_form_carries_its_signature_and_local_time() {
@@ -15,6 +16,24 @@ async fn a_form_carries_its_signature_and_local_time() {
         BASE64_STANDARD.encode(build_signature_png())
     );
     assert_eq!(form["signedAtLocal"], "2027-05-03T09:00:00-03:00");
+}
+
+#[tokio::test]
+async fn the_jpeg_format_replaces_each_png_with_a_print_copy() {
+    let trip = Trip::publish().await;
+    trip.authorize("João Lima").await;
+    trip.record_paper_answer("Ana Souza", json!({}))
+        .await
+        .assert_status(201);
+
+    let forms = &trip.get_json("/signed-forms?signatureFormat=jpeg").await["responses"];
+    let jpeg = BASE64_STANDARD
+        .decode(get_string(&forms[0], "signatureJpeg"))
+        .unwrap();
+    let image = image::load_from_memory_with_format(&jpeg, ImageFormat::Jpeg).unwrap();
+    assert_eq!(image.dimensions(), (48, 24));
+    assert_eq!(forms[1]["signatureJpeg"], Value::Null);
+    assert_eq!(pluck(forms, "signaturePng"), [Value::Null, Value::Null]);
 }
 
 #[tokio::test]
@@ -93,6 +112,7 @@ async fn parameters_past_their_limits_are_refused() {
     for (query, field, expected_code) in [
         ("limit=101", "limit", "out_of_range"),
         ("limit=0", "limit", "out_of_range"),
+        ("signatureFormat=gif", "signatureFormat", "invalid"),
         ("responseIds=7", "responseIds", "invalid"),
         (&too_many_ids, "responseIds", "too_many"),
     ] {

@@ -39,9 +39,9 @@ export function createMark(name, size) {
   return createSvg({content, viewBoxSize: 24, size});
 }
 
-export function createPngImage(base64, height) {
+export function createImage(dataUri, height) {
   return createGraphic(
-    `<img alt="" style="height:${height}pt" src="data:image/png;base64,${escapeHtml(base64)}">`,
+    `<img alt="" style="height:${height}pt" src="${escapeHtml(dataUri)}">`,
     height,
   );
 }
