@@ -41,6 +41,9 @@ export function createPreviewPlatform() {
           scheme === 'system' ? 'light dark' : scheme;
       },
     },
+    async openSettings() {
+      preview.openedSettingsCount += 1;
+    },
     share: createShareStandIn(preview),
     files,
     photos: createPhotosStandIn(preview),

@@ -38,9 +38,5 @@ export function createPhotosStandIn(preview) {
         ? {status: 'picked', uri: await encodePhoto(file)}
         : {status: 'cancelled', mayBeDenied: false};
     },
-
-    async openSettings() {
-      preview.openedSettingsCount += 1;
-    },
   };
 }

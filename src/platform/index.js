@@ -1,4 +1,4 @@
-import {Appearance} from 'react-native';
+import {Appearance, Linking} from 'react-native';
 import {createCrashReporter} from './crashReporter';
 import DateTimePicker from './DateTimePicker';
 import {files} from './files';
@@ -18,6 +18,8 @@ import {tokenStore} from './tokenStore';
  * @property {TokenStore} tokenStore
  * @property {{setColorScheme(scheme: 'light'|'dark'|'system'): void}} appearance
  *   Themes the system's own dialogs and keyboard.
+ * @property {() => Promise<void>} openSettings Opens the system's settings
+ *   for this app, where a denied permission can be granted.
  * @property {Share} share
  * @property {Files} files
  * @property {Photos} photos
@@ -77,7 +79,6 @@ import {tokenStore} from './tokenStore';
  * @property {(source: 'library'|'camera') => Promise<PhotoResult>} pickPhoto
  *   `uri` is a JPEG without metadata, within the limits of photoEncoding.js.
  *   Rejects when the image cannot be read.
- * @property {() => Promise<void>} openSettings
  */
 
 /**
@@ -138,6 +139,7 @@ export function createPlatform() {
         Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme);
       },
     },
+    openSettings: () => Linking.openSettings(),
     share,
     files,
     photos,

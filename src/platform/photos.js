@@ -1,5 +1,5 @@
 import {SaveFormat} from 'expo-image-manipulator';
-import {Linking, Platform} from 'react-native';
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {getByteCount, removePath} from './files';
 import {encodeWithinByteLimit, MAX_PHOTO_SIZE} from './photoEncoding';
@@ -57,7 +57,4 @@ async function pickPhoto(source) {
   return {status: 'picked', uri: await encodePhoto(assets[0].uri)};
 }
 
-export const photos = {
-  pickPhoto,
-  openSettings: () => Linking.openSettings(),
-};
+export const photos = {pickPhoto};

@@ -75,6 +75,7 @@ export function createTestPlatform() {
       },
     },
     appearance: {setColorScheme: jest.fn()},
+    openSettings: jest.fn(),
     share: {
       shareText: jest.fn().mockResolvedValue(),
       shareFile: jest.fn().mockResolvedValue(),
@@ -86,7 +87,6 @@ export function createTestPlatform() {
         files.contents.set('picked.jpg', INVITATION_JPEG);
         return {status: 'picked', uri: 'picked.jpg'};
       }),
-      openSettings: jest.fn(),
     },
     pdf: {
       createPdf: jest.fn(async ({html, fileName}) => ({

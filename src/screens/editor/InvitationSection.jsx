@@ -33,7 +33,7 @@ function getPickProblem({isError, data, variables: source}) {
 
 function PickProblemNotice({pickPhoto}) {
   const {t} = useTranslation('editor');
-  const {photos} = usePlatform();
+  const {openSettings} = usePlatform();
   const problem = getPickProblem(pickPhoto);
   if (!problem) {
     return null;
@@ -46,7 +46,7 @@ function PickProblemNotice({pickPhoto}) {
       action={
         (status === 'denied' || mayBeDenied) && {
           label: t('openSettings'),
-          onPress: photos.openSettings,
+          onPress: openSettings,
         }
       }
     />

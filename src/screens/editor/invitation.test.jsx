@@ -15,7 +15,7 @@ test('a denied permission is explained, with a way to Settings', async () => {
 
   expect(await screen.findByText(/no access to the camera/)).toBeOnTheScreen();
   await press('Open Settings');
-  expect(platform.photos.openSettings).toHaveBeenCalledTimes(1);
+  expect(platform.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('a device without a camera is told to use the library', async () => {

@@ -12,7 +12,7 @@ import {notificationsToggled} from '../../store/preferencesSlice';
 export default function NotificationsSection() {
   const {t} = useTranslation('settings');
   const dispatch = useDispatch();
-  const {pushService, photos} = usePlatform();
+  const {pushService, openSettings} = usePlatform();
   const isEnabled = useSelector(
     state => state.preferences.areNotificationsEnabled,
   );
@@ -38,7 +38,7 @@ export default function NotificationsSection() {
       {isDenied && (
         <Notice
           message={t('notificationsDenied')}
-          action={{label: t('openSettings'), onPress: photos.openSettings}}
+          action={{label: t('openSettings'), onPress: openSettings}}
         />
       )}
     </Section>
