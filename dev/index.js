@@ -1,6 +1,7 @@
 import {registerRootComponent} from 'expo';
 import App from '../App';
 import {createPreviewPlatform} from './platform';
+import './preview.css';
 
 const platform = createPreviewPlatform();
 // The end-to-end tests set `podeIrApiUrl` to a server of their own.

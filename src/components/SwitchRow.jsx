@@ -20,7 +20,6 @@ export default function SwitchRow({title, value, onChange, ...rowProps}) {
           trackColor={{false: colors.inputBorder, true: colors.success}}
           ios_backgroundColor={colors.inputBorder}
           thumbColor={colors.paper}
-          activeThumbColor={colors.paper}
         />
       }
       {...rowProps}

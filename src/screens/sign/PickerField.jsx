@@ -23,7 +23,7 @@ export default function PickerField({label, value, options, error, onChange}) {
           accessibilityLabel={label}
           prompt={label}
           selectedValue={isChosen ? value : ''}
-          numberOfLines={3}
+          numberOfLines={Platform.select({android: 3})}
           dropdownIconColor={colors.text}
           onValueChange={option => onChange(option)}
           onFocus={() => {
