@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import WebSocket from 'ws';
 import {device} from './device';
@@ -32,6 +33,15 @@ global.WebSocket = class extends WebSocket {
     this.on('error', error => this.onerror?.(error));
   }
 };
+
+// The cache persister's throttle cannot be cancelled. Its 1 s timer outlasts a
+// file's last test, and Jest gives a worker only 500 ms to exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: timer => clearInterval(timer),
+});
 
 configure({asyncUtilTimeout: 20000});
 
