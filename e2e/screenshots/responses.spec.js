@@ -67,12 +67,15 @@ test('long names', async ({page, server, openApp, organizer, capture, t}) => {
     transport: 'School bus',
     authorized: true,
   });
+  await organizer.request('PUT', `/events/${event.id}/roster`, {
+    entries: [{participantName: 'Theo Dias', className: '4A'}],
+  });
   await organizer.updateEvent(event, {date: getFutureDate(37)});
   await openApp({organizer});
   await openResponses(page, event, t);
-  await page.getByRole('tab', {name: t('responses:tabs.waiting')}).waitFor();
+  await page.getByRole('tab', {name: t('responses:tabs.outdated')}).waitFor();
   await capture('responses-long-names');
-  await page.getByRole('tab', {name: t('responses:tabs.waiting')}).click();
+  await page.getByRole('tab', {name: t('responses:tabs.outdated')}).click();
   await capture('responses-sign-again');
   await page.getByRole('tab', {name: t('responses:tabs.answered')}).click();
   await pressRow(page, 'Davi Gonçalves');

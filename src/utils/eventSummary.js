@@ -26,6 +26,12 @@ export function countWaiting(event, participantList) {
     : null;
 }
 
+/** The number of `participants` who answered before the date, times or location changed. */
+export function countOutdated(participants) {
+  return participants.filter(participant => participant.hasOutdatedEventDetails)
+    .length;
+}
+
 export function isPastDeadline(event, now = new Date()) {
   return event.deadline !== null && new Date(event.deadline) <= now;
 }

@@ -7,6 +7,7 @@ import Notice from '../../components/Notice';
 import TextLink from '../../components/TextLink';
 import useShareEvent from '../../hooks/useShareEvent';
 import {createStyles} from '../../theme';
+import {countOutdated} from '../../utils/eventSummary';
 import {formatNameWithClass} from '../../utils/formatting';
 
 const COLLAPSED_ITEM_COUNT = 3;
@@ -83,9 +84,7 @@ export default function ConsentNotices({event, participants}) {
       participant.consentStatus === 'conflict' ||
       participant.similarDeclinedParticipants.length > 0,
   );
-  const outdatedCount = participants.filter(
-    participant => participant.hasOutdatedEventDetails,
-  ).length;
+  const outdatedCount = countOutdated(participants);
   return (
     <>
       {participantsToCheck.length > 0 && (

@@ -1,70 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import ListBulletIcon from 'react-native-heroicons/outline/ListBulletIcon';
-import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
-import Columns from '../../components/Columns';
-import MenuButton from '../../components/MenuButton';
 import QueryState from '../../components/QueryState';
 import RefreshErrorNotice from '../../components/RefreshErrorNotice';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import TopBar from '../../components/TopBar';
 import {useEvent} from '../../hooks/useEvents';
-import useIsOnline from '../../hooks/useIsOnline';
 import {useParticipants} from '../../hooks/useParticipants';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import {useResponses} from '../../hooks/useResponses';
 import {getEffectiveStatus} from '../../utils/eventSummary';
-import ListTabs from './ListTabs';
 import RemindButton from './RemindButton';
 import ResponseList from './ResponseList';
+import ResponsesMenu from './ResponsesMenu';
+import ResponsesTabs from './ResponsesTabs';
 import useWaitingRows from './useWaitingRows';
 import WaitingList from './WaitingList';
-import {filterAwaited, filterByType} from './waitingRows';
+import {filterAwaited, filterByTab} from './waitingRows';
 
-function ResponsesMenu({event}) {
-  const {t} = useTranslation('responses');
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const {id: eventId, rosterCount} = event;
-  const hasRoster = rosterCount > 0;
-  const items = [
-    {
-      label: t('recordPaper'),
-      subtitle: t('recordPaperHint'),
-      icon: PencilSquareIcon,
-      disabled: !isOnline,
-      onPress: () => navigation.navigate('PaperAnswer', {eventId}),
-    },
-    {
-      label: t(hasRoster ? 'roster.title' : 'roster.add'),
-      subtitle: hasRoster
-        ? t('roster.nameCount', {count: rosterCount})
-        : t('roster.addHint'),
-      icon: ListBulletIcon,
-      onPress: () =>
-        navigation.navigate(hasRoster ? 'Roster' : 'RosterImport', {eventId}),
-    },
-  ];
-  return <MenuButton title={event.title} items={items} />;
-}
-
-function WaitingFooter({event, rows}) {
-  const hasUnanswered = filterByType(rows, 'unanswered').length > 0;
-  return (
-    <Columns>
-      {filterByType(rows, 'outdated').length > 0 && (
-        <RemindButton
-          event={event}
-          messageKind="change"
-          variant={hasUnanswered ? 'secondary' : 'primary'}
-        />
-      )}
-      {hasUnanswered && <RemindButton event={event} messageKind="reminder" />}
-    </Columns>
-  );
-}
+const MESSAGE_KIND_BY_TAB = {waiting: 'reminder', outdated: 'change'};
 
 function EventResponses({eventId, tab}) {
   const {t} = useTranslation('responses');
@@ -78,29 +33,28 @@ function EventResponses({eventId, tab}) {
   const event = eventQuery.data;
   const participantList = participantsQuery.data;
   const waitingRows = useWaitingRows(event, participantList);
-  const awaitedCount = filterAwaited(waitingRows).length;
-  const isWaitingTab = tab === 'waiting';
-  const hasTabs = isWaitingTab || event?.rosterCount > 0 || awaitedCount > 0;
+  const tabRows = useMemo(
+    () => filterByTab(waitingRows, tab),
+    [waitingRows, tab],
+  );
+  const isAnsweredTab = tab === 'answered';
   const canRemind =
-    event && awaitedCount > 0 && getEffectiveStatus(event) === 'open';
-  const listQuery = isWaitingTab ? participantsQuery : responsesQuery;
+    event &&
+    filterAwaited(tabRows).length > 0 &&
+    getEffectiveStatus(event) === 'open';
+  const listQuery = isAnsweredTab ? responsesQuery : participantsQuery;
 
   const header = (
     <TopBar
       title={t('title')}
       action={event && <ResponsesMenu event={event} />}>
       <SearchField
-        label={t(isWaitingTab ? 'searchNames' : 'search')}
+        label={t(isAnsweredTab ? 'search' : 'searchNames')}
         value={query}
         onChangeText={setQuery}
       />
     </TopBar>
   );
-
-  const formatTab = (value, count) => ({
-    value,
-    label: t(`tabs.${value}`) + (count === undefined ? '' : ` (${count})`),
-  });
 
   const listProps = {
     event,
@@ -114,34 +68,34 @@ function EventResponses({eventId, tab}) {
     <Screen
       header={header}
       footer={
-        isWaitingTab &&
-        canRemind && <WaitingFooter event={event} rows={waitingRows} />
+        canRemind && (
+          <RemindButton event={event} messageKind={MESSAGE_KIND_BY_TAB[tab]} />
+        )
       }
       updatedAt={listQuery.dataUpdatedAt}>
-      {event && hasTabs && (
-        <ListTabs
-          options={[
-            formatTab('answered', event.responseCount),
-            formatTab('waiting', participantList && awaitedCount),
-          ]}
+      {event && (
+        <ResponsesTabs
+          event={event}
+          participantList={participantList}
           value={tab}
           onChange={value => navigation.setParams({tab: value})}
         />
       )}
       <QueryState queries={[eventQuery, listQuery]}>
         {() =>
-          isWaitingTab ? (
-            <WaitingList
-              {...listProps}
-              rows={waitingRows}
-              unansweredEntries={participantList.unansweredRosterEntries}
-            />
-          ) : (
+          isAnsweredTab ? (
             <ResponseList
               {...listProps}
               responses={responsesQuery.data}
               participants={participantList?.participants}
               updatedAt={responsesQuery.dataUpdatedAt}
+            />
+          ) : (
+            <WaitingList
+              key={tab}
+              {...listProps}
+              rows={tabRows}
+              unansweredEntries={participantList.unansweredRosterEntries}
             />
           )
         }
@@ -150,6 +104,7 @@ function EventResponses({eventId, tab}) {
   );
 }
 
+/** Route params: `{eventId, tab?: 'answered' | 'waiting' | 'outdated'}`. */
 export default function ResponsesScreen({route}) {
   const {eventId, tab = 'answered'} = route.params;
   // A notification can replace `eventId`; the search and filters must not carry over.

@@ -73,8 +73,8 @@ export default function WaitingCard({event, participantList}) {
   const suggestionCount = filterByType(rows, 'suggestion').length;
   const canRemind =
     unansweredRows.length > 0 && getEffectiveStatus(event) === 'open';
-  const handleOpen = () =>
-    navigation.navigate('Responses', {eventId, tab: 'waiting'});
+  const isOnlyOutdated = unansweredRows.length === 0 && outdatedRows.length > 0;
+  const openTab = tab => navigation.navigate('Responses', {eventId, tab});
 
   return (
     <>
@@ -96,7 +96,10 @@ export default function WaitingCard({event, participantList}) {
           {suggestionCount > 0 && (
             <Notice
               title={t('waiting.suggestionCount', {count: suggestionCount})}
-              action={{label: t('waiting.review'), onPress: handleOpen}}
+              action={{
+                label: t('waiting.review'),
+                onPress: () => openTab('waiting'),
+              }}
             />
           )}
           {rows.length > 0 && (
@@ -111,7 +114,7 @@ export default function WaitingCard({event, participantList}) {
               <Button
                 variant="secondary"
                 label={t('waiting.seeAll')}
-                onPress={handleOpen}
+                onPress={() => openTab(isOnlyOutdated ? 'outdated' : 'waiting')}
               />
             </Columns>
           )}

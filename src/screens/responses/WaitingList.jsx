@@ -19,7 +19,7 @@ import useNameSearch from './useNameSearch';
 import useRosterLink from './useRosterLink';
 import {buildWaitingItems, filterAwaited, filterByType} from './waitingRows';
 
-/** The result of `listWaitingRows`, by class and narrowed by `query`. */
+/** One tab's rows of `listWaitingRows`, by class and narrowed by `query`. */
 export default function WaitingList({
   event,
   rows,
@@ -69,14 +69,12 @@ export default function WaitingList({
       );
       return <NameRow name={name} trailing={paperButton} />;
     }
-    const isOutdated = type === 'outdated';
+
     return (
       <NameRow
         name={name}
-        title={isOutdated ? name : formatParticipant(subject)}
-        subtitle={
-          isOutdated ? t('waiting.signAgain') : formatGuardians(subject)
-        }
+        title={type === 'outdated' ? name : formatParticipant(subject)}
+        subtitle={formatGuardians(subject)}
         onPress={() =>
           navigation.navigate('Participant', {
             eventId,
@@ -102,7 +100,12 @@ export default function WaitingList({
       )}
       {filterByType(visibleRows, 'unanswered').length > 0 && (
         <AppText variant="secondary" color="textSecondary">
-          {t('waiting.paperHint')}
+          {t('waiting.paperHint')}{' '}
+        </AppText>
+      )}
+      {filterByType(visibleRows, 'outdated').length > 0 && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('waiting.outdatedHint')}
         </AppText>
       )}
     </>

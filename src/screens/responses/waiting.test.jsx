@@ -84,13 +84,41 @@ test('a closed event offers no reminder', async () => {
   expect(screen.queryByRole('button', {name: 'Remind'})).toBeNull();
 });
 
-test('after the date moves, earlier signers are marked and awaited', async () => {
+test('after the date moves, earlier signers are marked and listed', async () => {
   const {organizer, event} = await arrangeEvent({responses: [JOAO, DAVI]});
   await organizer.updateEvent(event, {date: getFutureDate(37)});
   await openResponses({organizer, event});
   expect(await screen.findAllByText('Before the change')).toHaveLength(2);
-  await press('Waiting (2)', 'tab');
-  expect(await screen.findAllByText(/Should sign again/)).toHaveLength(2);
+  await press('Sign again (2)', 'tab');
+  await expectNames(['5B (2)', 'Davi Melo', 'João Lima'], HEADINGS_AND_NAMES);
+});
+
+test('the Waiting tab keeps the count of Event detail after the date moves', async () => {
+  const {organizer, event} = await arrangeEvent({
+    roster: ROSTER,
+    responses: [JOAO],
+  });
+  await organizer.updateEvent(event, {date: getFutureDate(37)});
+  await openEvent({organizer, event});
+  await screen.findByLabelText('Waiting: 2');
+  await press('Responses');
+  expect(
+    await screen.findByRole('tab', {name: 'Waiting (2)'}),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('tab', {name: 'Sign again (1)'})).toBeOnTheScreen();
+});
+
+test('See all opens Sign again when everyone has answered once', async () => {
+  const {organizer, event} = await arrangeEvent({
+    roster: [JOAO],
+    responses: [JOAO],
+  });
+  await organizer.updateEvent(event, {date: getFutureDate(37)});
+  await openEvent({organizer, event});
+  await press('See all');
+  expect(
+    await screen.findByRole('tab', {name: 'Sign again (1)'}),
+  ).toBeSelected();
 });
 
 test('a near name stays waiting until one tap confirms it', async () => {

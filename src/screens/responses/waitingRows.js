@@ -33,6 +33,17 @@ export function filterByType(rows, ...types) {
   return rows.filter(row => types.includes(row.type));
 }
 
+const TYPES_BY_TAB = {
+  answered: [],
+  waiting: ['unanswered', 'suggestion', 'unlisted'],
+  outdated: ['outdated'],
+};
+
+/** The rows that a tab of Responses lists. */
+export function filterByTab(rows, tab) {
+  return filterByType(rows, ...TYPES_BY_TAB[tab]);
+}
+
 /** The rows of those who still have to sign. */
 export function filterAwaited(rows) {
   return filterByType(rows, 'unanswered', 'outdated');
@@ -45,7 +56,7 @@ export function formatGroupHeading({label, participants}, fallbackTitle) {
 
 /** CardList items: matches to confirm, each class, then names off the roster. */
 export function buildWaitingItems(rows, eventClasses, t) {
-  const classFallback = t(eventClasses.length > 0 ? 'noClass' : 'tabs.waiting');
+  const classFallback = t(eventClasses.length > 0 ? 'noClass' : 'roster.names');
   const sections = [
     {heading: t('waiting.suggestions'), rows: filterByType(rows, 'suggestion')},
     ...groupByClass(filterAwaited(rows), {classes: eventClasses}).map(
