@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import ErrorNotice from '../../components/ErrorNotice';
+import {useIsPickingPhoto} from '../../hooks/useInvitationPhoto';
 import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import useIsOnline from '../../hooks/useIsOnline';
 
@@ -10,16 +11,18 @@ export default function EditorFooter({saveFlow}) {
   const {t} = useTranslation('editor');
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isPickingPhoto = useIsPickingPhoto();
   const {mutation, isPublished, submit} = saveFlow;
   const {error, isPending} = mutation;
   const isPublishing = Boolean(mutation.variables?.shouldPublish);
   const hasFailed = Boolean(error) && !error.newerEvent;
-  const canRetry = isOnline && error?.code !== 'validation_failed';
+  const canSubmit = isOnline && !isPickingPhoto;
+  const canRetry = canSubmit && error?.code !== 'validation_failed';
   const failureTitle = isPublishing ? 'failures.publish' : 'failures.save';
 
   const getButtonProps = shouldPublish => ({
     isBusy: isPending && isPublishing === shouldPublish,
-    disabled: !isOnline || (isPending && isPublishing !== shouldPublish),
+    disabled: !canSubmit || (isPending && isPublishing !== shouldPublish),
     onPress: () => submit({shouldPublish}),
   });
 

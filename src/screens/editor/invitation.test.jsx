@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   addPhoto,
   listEvents,
@@ -46,6 +46,30 @@ test('a photo cleared from the cache is reported and blocks saving', async () =>
   await press('Save');
   await screen.findByText('Could not save');
   expect(await listEvents(organizer)).toEqual([]);
+});
+
+test('saving waits for a photo that is still being prepared', async () => {
+  const {platform} = await openNewEvent();
+  let resolvePick;
+  platform.photos.pickPhoto.mockReturnValue(
+    new Promise(resolve => (resolvePick = resolve)),
+  );
+  await press('Library');
+  await screen.findByRole('button', {name: 'Library', busy: true});
+  expect(screen.getByRole('button', {name: 'Publish'})).toBeDisabled();
+
+  resolvePick({status: 'cancelled', mayBeDenied: false});
+  await waitFor(() =>
+    expect(screen.getByRole('button', {name: 'Publish'})).toBeEnabled(),
+  );
+});
+
+test('saving removes the picked photo from the device', async () => {
+  const {platform, organizer} = await openNewEvent();
+  await addPhoto(platform);
+  const [pickedPath] = platform.files.contents.keys();
+  await saveEvent(organizer);
+  expect(await platform.files.fileExists(pickedPath)).toBe(false);
 });
 
 describe('a stored invitation', () => {

@@ -3,12 +3,14 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {getTimeZone} from 'react-native-localize';
 import uuid from 'react-native-uuid';
 import {useDispatch, useStore} from 'react-redux';
+import usePlatform from '../../hooks/usePlatform';
 import {
   draftRemoved,
   draftStored,
   selectDraft,
 } from '../../store/editorDraftsSlice';
 import {selectUser} from '../../store/sessionSlice';
+import {getEventDraftDirectory} from '../../utils/accountFiles';
 import {
   buildEventInput,
   convertEventToValues,
@@ -42,6 +44,7 @@ function loadDraft(state, event) {
 export default function useEventDraft(event) {
   const store = useStore();
   const dispatch = useDispatch();
+  const {files} = usePlatform();
   const [initialDraft] = useState(() => loadDraft(store.getState(), event));
   const [eventId, setEventId] = useState(initialDraft.eventId);
   const [base, setBase] = useState(initialDraft.base);
@@ -67,14 +70,13 @@ export default function useEventDraft(event) {
     hasChanges &&
     findChangedFields(newerValues, values).length > 0;
 
-  const removeStoredDraft = () => dispatch(draftRemoved({userId, eventId}));
-
   function resetToBase(nextBase) {
     setBase(nextBase);
     setIsRestored(false);
     formik.resetForm({values: nextBase.values});
     // The effect below does not run when a save outlasts the screen.
-    removeStoredDraft();
+    dispatch(draftRemoved({userId, eventId}));
+    files.removeDirectory(getEventDraftDirectory(userId, eventId));
   }
 
   const resetToEvent = storedEvent => resetToBase(createBase(storedEvent));
