@@ -72,6 +72,7 @@ export default function SignInScreen({navigation}) {
   const expiredEmail = useSelector(state => state.session.expiredEmail);
   const requestCode = useRequestSignInCode();
 
+  const openCodeScreen = email => navigation.navigate('SignInCode', {email});
   const form = useFormik({
     initialValues: {email: expiredEmail ?? ''},
     validationSchema,
@@ -80,7 +81,7 @@ export default function SignInScreen({navigation}) {
       Keyboard.dismiss();
       const email = values.email.trim().toLowerCase();
       requestCode.mutate(email, {
-        onSuccess: () => navigation.navigate('SignInCode', {email}),
+        onSuccess: () => openCodeScreen(email),
         onError: error => form.setErrors(error.fieldErrors),
       });
     },
@@ -114,6 +115,13 @@ export default function SignInScreen({navigation}) {
         />
         {!requestCode.error?.fieldErrors.email && (
           <ErrorNotice error={requestCode.error} />
+        )}
+        {requestCode.error?.code === 'rate_limited' && (
+          <Button
+            variant="secondary"
+            label={t('hasCode')}
+            onPress={() => openCodeScreen(requestCode.variables)}
+          />
         )}
         <Button
           label={t('sendCode')}

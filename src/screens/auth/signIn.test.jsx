@@ -30,6 +30,17 @@ test('the session survives a restart', async () => {
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
 });
 
+test('a code that is already in the inbox signs in after a restart', async () => {
+  const {restart} = await renderApp();
+  const code = await requestCode('inbox@example.com');
+  await restart();
+  await fill('E-mail', 'inbox@example.com');
+  await press('Send me a code');
+  await press('I already have a code');
+  await fill('6-digit code', code);
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
+
 test('a wrong code is explained beside the field', async () => {
   await renderApp();
   const code = await requestCode('wrong@example.com');
