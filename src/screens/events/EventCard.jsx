@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import InfoPills from '../../components/InfoPills';
+import useMinuteTick from '../../hooks/useMinuteTick';
 import {createStyles} from '../../theme';
 import {
   countDaysUntil,
@@ -61,6 +62,7 @@ function DateTile({date}) {
 export default function EventCard({event, ...cardProps}) {
   const styles = useStyles();
   const {t} = useTranslation('events');
+  useMinuteTick();
   const isDraft = event.status === 'draft';
   return (
     <Card {...cardProps}>

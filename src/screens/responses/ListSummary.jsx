@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import useIsOnline from '../../hooks/useIsOnline';
+import useMinuteTick from '../../hooks/useMinuteTick';
 import {createStyles} from '../../theme';
 import {formatRecentInstant} from '../../utils/dates';
-import useMinuteTick from './useMinuteTick';
 
 const JUST_NOW_MS = 60000;
 

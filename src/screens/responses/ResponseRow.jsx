@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
 import Touchable from '../../components/Touchable';
+import useMinuteTick from '../../hooks/useMinuteTick';
 import {createStyles} from '../../theme';
 import {formatRelativeInstant} from '../../utils/dates';
 import {formatParticipant} from '../../utils/formatting';
@@ -12,7 +13,6 @@ import AnswerBadge from './AnswerBadge';
 import BadgeRow from './BadgeRow';
 import {getAnswer} from './filterResponses';
 import {getInitials} from './names';
-import useMinuteTick from './useMinuteTick';
 
 // Below this width, in units of the text size, the answer goes under the name.
 const MIN_TWO_COLUMN_WIDTH = 360;
