@@ -54,7 +54,7 @@ test.describe('sample account', () => {
     await form.press('sign:receipt.correct');
     await capture('sign-correction');
     await form.press('back');
-    await form.getControl('sign:forget.event.open').scrollIntoViewIfNeeded();
+    await form.getControl('sign:clearData.event.open').scrollIntoViewIfNeeded();
     await capture('sign-event-receipts');
     await form.press('back');
     await capture('sign-tab');

@@ -8,7 +8,6 @@ const VARIANT_COLORS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
   secondary: {background: 'primarySoft', foreground: 'text'},
   danger: {background: 'danger', foreground: 'onPrimary'},
-  dangerSoft: {background: 'dangerSoft', foreground: 'danger'},
 };
 
 /** While `isBusy`, the button shows a spinner and ignores presses. */

@@ -4,6 +4,8 @@ import {AccessibilityInfo, Animated, View} from 'react-native';
 import {createStyles} from '../theme';
 import Card from './Card';
 
+const CARD_COUNT = 3;
+
 function createPulse(opacity) {
   const fadeTo = toValue =>
     Animated.timing(opacity, {toValue, duration: 700, useNativeDriver: true});
@@ -11,7 +13,7 @@ function createPulse(opacity) {
 }
 
 /** Placeholder cards for content that is loading. */
-export default function Skeleton({cardCount = 3}) {
+export default function Skeleton() {
   const styles = useStyles();
   const {t} = useTranslation();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -36,7 +38,7 @@ export default function Skeleton({cardCount = 3}) {
       role="progressbar"
       aria-label={t('loading')}
       style={[styles.list, {opacity}]}>
-      {Array.from({length: cardCount}, (_, index) => (
+      {Array.from({length: CARD_COUNT}, (_, index) => (
         <Card key={index}>
           <View style={styles.row}>
             <View style={styles.tile} />

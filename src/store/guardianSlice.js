@@ -95,7 +95,7 @@ export const guardianSlice = createSlice({
           state.recentEvents.some(event => event.code === draft.code),
       );
     },
-    eventForgotten(state, {payload: code}) {
+    eventDataCleared(state, {payload: code}) {
       state.lastGuardian = null;
       state.drafts = state.drafts.filter(draft => draft.code !== code);
       state.receipts = state.receipts.filter(({event}) => event.code !== code);
@@ -159,7 +159,7 @@ export const guardianSlice = createSlice({
 
 export const {
   eventOpened,
-  eventForgotten,
+  eventDataCleared,
   guardianDataCleared,
   draftCreated,
   draftDiscarded,

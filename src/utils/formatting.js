@@ -5,7 +5,7 @@ export function joinParts(parts) {
 
 /** `João Lima · 5B` */
 export function formatParticipant({participantName, className}) {
-  return className ? `${participantName} · ${className}` : participantName;
+  return joinParts([participantName, className]);
 }
 
 /** `João Lima (5B)` */

@@ -28,7 +28,7 @@ export function buildLinkMessage(event, t) {
   return [event.title, ...requestSignature(event, t)].join('\n');
 }
 
-/** Asks the families to sign again after a change of date, time or place. */
+/** Asks the families to sign again after a change of date, time or location. */
 export function buildChangeMessage(event, t) {
   return [
     t('common:share.changed', {title: event.title}),

@@ -16,10 +16,11 @@
  */
 import {parsePhone} from './phone';
 import {MIN_SIGNATURE_POINT_COUNT} from './signature';
+import {collapseWhitespace, countCharacters} from './text';
 
-export const MIN_NAME_LENGTH = 2;
-export const MAX_NAME_LENGTH = 100;
-export const MAX_ANSWER_LENGTH = 500;
+const MIN_NAME_LENGTH = 2;
+const MAX_NAME_LENGTH = 100;
+const MAX_ANSWER_LENGTH = 500;
 
 export const FORM_STEPS = ['identity', 'decision', 'signature'];
 
@@ -50,14 +51,6 @@ export function createFormValues(guardian) {
     answers: {},
     adultConfirmed: false,
   };
-}
-
-function collapseWhitespace(text) {
-  return text.trim().replace(/\s+/g, ' ');
-}
-
-function countCharacters(text) {
-  return Array.from(text.normalize('NFC')).length;
 }
 
 function validateName(name) {

@@ -24,9 +24,13 @@ export function createSearchMatcher(query) {
   return searchText => words.every(word => searchText.includes(word));
 }
 
-/** Counts code points, which is how the server measures lengths. */
+export function collapseWhitespace(text) {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Counts code points in NFC, which is how the server measures lengths. */
 export function countCharacters(text) {
-  return Array.from(text).length;
+  return Array.from(text.normalize('NFC')).length;
 }
 
 /** Equal for `5º B` and `5b`; empty without a class. */

@@ -1,10 +1,6 @@
 import uuid from 'react-native-uuid';
-import {
-  cleanLine,
-  createLabelList,
-  getAllLabels,
-  LIST_RULES,
-} from './labelList';
+import {collapseWhitespace} from '../../utils/text';
+import {createLabelList, getAllLabels, LIST_RULES} from './labelList';
 
 /** A change to one of these asks the families to sign again. */
 export const SCHEDULE_FIELDS = ['date', 'startTime', 'endTime', 'location'];
@@ -79,7 +75,7 @@ function parseCount(text) {
 function buildQuestionInput({id, label, type, options, required}) {
   return {
     id,
-    label: cleanLine(label),
+    label: collapseWhitespace(label),
     type,
     options: type === 'choice' ? getAllLabels(options, LIST_RULES.options) : [],
     required,
@@ -90,9 +86,9 @@ function buildQuestionInput({id, label, type, options, required}) {
 export function buildEventInput({invitation, ...values}) {
   return {
     ...values,
-    title: cleanLine(values.title),
+    title: collapseWhitespace(values.title),
     description: values.description.trim(),
-    location: cleanLine(values.location),
+    location: collapseWhitespace(values.location),
     transportOptions: getAllLabels(
       values.transportOptions,
       LIST_RULES.transportOptions,

@@ -1,6 +1,10 @@
 // A label list is `{labels, pendingText}`: the chips, and the text that has been
 // typed but not yet added. `rule` is one of LIST_RULES.
-import {countCharacters, getClassKey} from '../../utils/text';
+import {
+  collapseWhitespace,
+  countCharacters,
+  getClassKey,
+} from '../../utils/text';
 
 const buildLowerCaseKey = label => label.toLowerCase();
 
@@ -26,10 +30,6 @@ export const LIST_RULES = {
   },
 };
 
-export function cleanLine(text) {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 export function createLabelList(labels = []) {
   return {labels, pendingText: ''};
 }
@@ -38,7 +38,9 @@ export function createLabelList(labels = []) {
 export function getAllLabels({labels, pendingText}, rule) {
   const keys = new Set(labels.map(rule.buildKey));
   const allLabels = [...labels];
-  for (const label of pendingText.split(rule.separator).map(cleanLine)) {
+  for (const label of pendingText
+    .split(rule.separator)
+    .map(collapseWhitespace)) {
     const key = rule.buildKey(label);
     if (label !== '' && !keys.has(key)) {
       keys.add(key);

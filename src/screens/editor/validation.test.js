@@ -25,6 +25,10 @@ function buildDeadline(date, time) {
   return parseLocalDate(date, time).toISOString();
 }
 
+test('a letter with a combining accent counts as one character', () => {
+  expect(validate({title: 'ã'.normalize('NFD').repeat(120)})).toEqual({});
+});
+
 test('a blank draft is valid', () => {
   const input = buildEventInput(BLANK_VALUES);
   expect(validateEventInput(input, {isPublished: false})).toEqual({});

@@ -7,10 +7,11 @@ import MenuSheet from '../../components/MenuSheet';
 import {useEvents} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import {formatDate} from '../../utils/dates';
+import {joinParts} from '../../utils/formatting';
 
 function describeRoster({rosterCount, date}, t) {
   const nameCount = t('roster.nameCount', {count: rosterCount});
-  return date ? `${nameCount} · ${formatDate(date, 'medium', t)}` : nameCount;
+  return joinParts([nameCount, date && formatDate(date, 'medium', t)]);
 }
 
 /**

@@ -8,7 +8,7 @@ import Touchable from '../../components/Touchable';
 import useMinuteTick from '../../hooks/useMinuteTick';
 import {createStyles} from '../../theme';
 import {formatRelativeInstant} from '../../utils/dates';
-import {formatParticipant} from '../../utils/formatting';
+import {formatParticipant, joinParts} from '../../utils/formatting';
 import AnswerBadge from './AnswerBadge';
 import BadgeRow from './BadgeRow';
 import {getAnswer} from './filterResponses';
@@ -36,7 +36,7 @@ function ResponseRow({response, kind, isSelected, isOutdated, onOpen}) {
   const answer = getAnswer(response);
   const answerBadge = <AnswerBadge answer={answer} kind={kind} />;
   const signedTime = <SignedTime signedAt={response.signedAt} />;
-  const details = [response.guardianName, response.transport].filter(Boolean);
+
   return (
     <Touchable onPress={() => onOpen(response)} style={styles.row}>
       <Avatar text={getInitials(response.participantName)} />
@@ -54,7 +54,7 @@ function ResponseRow({response, kind, isSelected, isOutdated, onOpen}) {
             variant="secondary"
             color="textSecondary"
             style={styles.lineText}>
-            {details.join(' · ')}
+            {joinParts([response.guardianName, response.transport])}
           </AppText>
           {!isNarrow && signedTime}
         </View>

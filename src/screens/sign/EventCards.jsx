@@ -34,7 +34,7 @@ function Fact({icon, label, value, isChanged}) {
   );
 }
 
-/** The invitation, title, organizer, date, time, place and deadline. */
+/** The invitation, title, organizer, date, time, location and deadline. */
 export function EventDetailsCard({event, changedDetails}) {
   const styles = useStyles();
   const {t} = useTranslation('sign');

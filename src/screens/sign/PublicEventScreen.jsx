@@ -21,7 +21,7 @@ import {openDraft} from '../../store/guardianThunks';
 import {listChangedDetails} from '../../utils/eventChanges';
 import {CorrectionNotice, UnconfirmedNotice} from './DraftNotices';
 import {EventDetailsCard, TermsCard} from './EventCards';
-import ForgetLink from './ForgetLink';
+import ClearEventDataLink from './ClearEventDataLink';
 import ReceiptList from './ReceiptList';
 
 function ClosedNotice({hasUnsentInput}) {
@@ -129,7 +129,7 @@ export default function PublicEventScreen({navigation, route}) {
             <ReceiptList receipts={receipts} onOpen={handleOpenReceipt} />
             <EventDetailsCard event={event} changedDetails={changedDetails} />
             <TermsCard event={event} changedDetails={changedDetails} />
-            <ForgetLink
+            <ClearEventDataLink
               code={code}
               isVisible={drafts.length + receipts.length > 0}
             />

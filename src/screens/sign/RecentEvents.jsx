@@ -16,7 +16,7 @@ import {
   selectReceipts,
 } from '../../store/guardianSlice';
 import {formatDate} from '../../utils/dates';
-import ForgetDialog from './ForgetDialog';
+import ClearDataDialog from './ClearDataDialog';
 
 const MIN_WIDTH_FOR_AVATAR = 360;
 const STATUS_TONES = {unfinished: 'warning', signed: 'success'};
@@ -84,7 +84,7 @@ export default function RecentEvents({onOpen, onCleared}) {
           </ListCard>
         </Section>
       )}
-      <ForgetDialog
+      <ClearDataDialog
         scope="all"
         isOpen={isDialogOpen}
         onConfirm={handleClear}

@@ -88,7 +88,7 @@ test('the receipt of a closed event offers no correction', async () => {
   expect(screen.queryByRole('button', {name: 'Correct'})).toBeNull();
 });
 
-test('forgetting removes the receipt and the guardian', async () => {
+test('clearing the event’s data removes the receipt and the guardian', async () => {
   await press('Close');
   await press('Forget my answers on this device');
   await pressInModal('Forget');

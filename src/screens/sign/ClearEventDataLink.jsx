@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import TextLink from '../../components/TextLink';
-import {eventForgotten} from '../../store/guardianSlice';
-import ForgetDialog from './ForgetDialog';
+import {eventDataCleared} from '../../store/guardianSlice';
+import ClearDataDialog from './ClearDataDialog';
 
 /** Removes one event's receipts and drafts from the device, once confirmed. */
-export default function ForgetLink({code, isVisible}) {
+export default function ClearEventDataLink({code, isVisible}) {
   const {t} = useTranslation('sign');
   const dispatch = useDispatch();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -17,14 +17,14 @@ export default function ForgetLink({code, isVisible}) {
           variant="secondary"
           color="textSecondary"
           align="center"
-          label={t('forget.event.open')}
+          label={t('clearData.event.open')}
           onPress={() => setIsDialogOpen(true)}
         />
       )}
-      <ForgetDialog
+      <ClearDataDialog
         scope="event"
         isOpen={isDialogOpen}
-        onConfirm={() => dispatch(eventForgotten(code))}
+        onConfirm={() => dispatch(eventDataCleared(code))}
         onClose={() => setIsDialogOpen(false)}
       />
     </>
