@@ -1,4 +1,4 @@
-import {drawStroke} from './support/browser';
+import {swipeLeft} from './support/browser';
 import {expect, test} from './support/fixtures';
 
 test('a swipe reveals Delete, which asks before deleting', async ({
@@ -9,11 +9,7 @@ test('a swipe reveals Delete, which asks before deleting', async ({
   const event = await organizer.publishEvent();
   await openApp({organizer});
   const card = page.getByRole('button').filter({hasText: event.title});
-  const swipe = Array.from({length: 20}, (_, index) => ({
-    x: 320 - index * 10,
-    y: 60,
-  }));
-  await drawStroke(card, swipe);
+  await swipeLeft(card);
   // Chromium treats a tap right after a swipe as the end of its fling.
   await page.getByText('Delete', {exact: true}).click();
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).tap();

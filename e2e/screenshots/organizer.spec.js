@@ -1,4 +1,4 @@
-import {setOffline} from '../support/browser';
+import {setOffline, swipeLeft} from '../support/browser';
 import {test} from '../support/fixtures';
 
 const LONG_TITLE =
@@ -88,6 +88,8 @@ test.describe('sample account', () => {
     await capture('events-upcoming');
     await page.getByRole('radio', {name: t('events:filters.past')}).click();
     await capture('events-past');
+    await swipeLeft(page.getByRole('button').filter({hasText: 'Teatro'}));
+    await capture('events-swiped');
     await page.getByRole('radio', {name: t('events:filters.drafts')}).click();
     await capture('events-drafts');
     await openEvent(page, t('events:notPublished'));

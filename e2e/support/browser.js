@@ -46,6 +46,14 @@ export function drawSignature(
   return drawStroke(locator, points);
 }
 
+export function swipeLeft(locator) {
+  const points = Array.from({length: 20}, (_, index) => ({
+    x: 260 - index * 10,
+    y: 60,
+  }));
+  return drawStroke(locator, points);
+}
+
 /** Sets airplane mode, with the event that the preview's netinfo listens to. */
 export async function setOffline(page, isOffline) {
   await page.context().setOffline(isOffline);

@@ -23,5 +23,5 @@ export default function ChipGroup({label, options, value, onChange}) {
 
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  chip: {flexGrow: 1, minWidth: '28%', paddingHorizontal: 10},
+  chip: {flexGrow: 1, minWidth: '28%', paddingHorizontal: spacing.sm},
 }));

@@ -57,8 +57,9 @@ export default function Dialog({
               variant="secondary"
               label={cancelLabel ?? t('cancel')}
               onPress={handleClose}
-            />
-            <Button {...action} />
+              style={styles.button}
+            />{' '}
+            <Button {...action} style={styles.button} />
           </Columns>
         </View>
       </View>
@@ -81,4 +82,6 @@ const useStyles = createStyles(({colors, spacing}) => ({
   },
   content: {gap: spacing.md, padding: 20, paddingTop: spacing.xl},
   buttons: {padding: 20, paddingTop: 0},
+  // Both buttons take the height of the one whose label wraps.
+  button: {flexGrow: 1},
 }));
