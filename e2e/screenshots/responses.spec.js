@@ -68,7 +68,11 @@ test('long names', async ({page, server, openApp, organizer, capture, t}) => {
     authorized: true,
   });
   await organizer.request('PUT', `/events/${event.id}/roster`, {
-    entries: [{participantName: 'Theo Dias', className: '4A'}],
+    entries: [
+      {participantName: LONG_NAME, className: '5B'},
+      {participantName: 'Davi Gonçalves', className: '4A'},
+      {participantName: 'Theo Dias', className: '4A'},
+    ],
   });
   await organizer.updateEvent(event, {date: getFutureDate(37)});
   await openApp({organizer});

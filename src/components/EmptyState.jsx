@@ -1,18 +1,17 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import useWindowSizeClass from '../hooks/useWindowSizeClass';
 import {createStyles} from '../theme';
 import AppText from './AppText';
 import Button from './Button';
 import IconCircle from './IconCircle';
 
-const MIN_HEIGHT_FOR_FULL_SIZE = 700;
-
 /** Says why there is no content and what to do; `action` holds Button props. */
 export default function EmptyState({icon, tone, title, message, action}) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE;
+  const {isShort} = useWindowSizeClass();
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <IconCircle icon={icon} tone={tone} size={isCompact ? 64 : 96} />
+    <View style={[styles.container, isShort && styles.compact]}>
+      <IconCircle icon={icon} tone={tone} size={isShort ? 64 : 96} />
       <AppText
         role="heading"
         variant="heading"

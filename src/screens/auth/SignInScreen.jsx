@@ -17,12 +17,11 @@ import TextLink from '../../components/TextLink';
 import {useRequestSignInCode} from '../../hooks/useAccount';
 import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import useIsOnline from '../../hooks/useIsOnline';
+import useWindowSizeClass from '../../hooks/useWindowSizeClass';
 import {signInSkipped} from '../../store/sessionSlice';
 import {createStyles} from '../../theme';
 import {getFieldErrorMessage} from '../../utils/errorMessages';
 import SocialLoginButtons from './SocialLoginButtons';
-
-const MIN_HEIGHT_FOR_FULL_HERO = 700;
 
 const validationSchema = object({
   email: string()
@@ -39,7 +38,8 @@ function Hero() {
   const {t} = useTranslation('auth');
   const {height} = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isCompact = isKeyboardVisible || height < MIN_HEIGHT_FOR_FULL_HERO;
+  const {isShort} = useWindowSizeClass();
+  const isCompact = isKeyboardVisible || isShort;
   return (
     <Header patternRowCount={9}>
       <View style={[styles.hero, !isCompact && {minHeight: height * 0.33}]}>

@@ -35,7 +35,7 @@ export default function EditorFooter({saveFlow}) {
           onRetry={canRetry && (() => submit({shouldPublish: isPublishing}))}
         />
       )}
-      <Columns minColumnWidth={80}>
+      <Columns minColumnWidth={76}>
         <Button
           variant={isPublished ? 'primary' : 'secondary'}
           label={t('save')}

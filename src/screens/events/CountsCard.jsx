@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import Columns from '../../components/Columns';
 import {createStyles} from '../../theme';
 import {countWaiting, formatAnsweredCount} from '../../utils/eventSummary';
 import AnswerBar from './AnswerBar';
@@ -25,12 +26,11 @@ function Count({value, label, color}) {
 }
 
 export default function CountsCard({event, participantList}) {
-  const styles = useStyles();
   const {t} = useTranslation('events');
   const waitingCount = countWaiting(event, participantList);
   return (
     <Card>
-      <View style={styles.row}>
+      <Columns minColumnWidth={76}>
         <Count
           value={event.authorizedCount}
           label={t('detail.authorized', {context: event.kind})}
@@ -43,8 +43,8 @@ export default function CountsCard({event, participantList}) {
         />
         {waitingCount !== null && (
           <Count value={waitingCount} label={t('detail.waiting')} />
-        )}
-      </View>
+        )}{' '}
+      </Columns>{' '}
       <AnswerBar event={event} />
       <AppText variant="label" align="center">
         {formatAnsweredCount(event, t)}
@@ -53,7 +53,6 @@ export default function CountsCard({event, participantList}) {
   );
 }
 
-const useStyles = createStyles(({spacing}) => ({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-  count: {flex: 1, minWidth: 80, alignItems: 'center'},
+const useStyles = createStyles(() => ({
+  count: {alignItems: 'center'},
 }));

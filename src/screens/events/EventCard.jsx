@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
@@ -22,6 +22,9 @@ import {
 } from '../../utils/eventSummary';
 import AnswerBar from './AnswerBar';
 import EventHeading from './EventHeading';
+
+// The title moves beneath the date when it would be narrower, at the text's scale.
+const MIN_HEADING_WIDTH = 140;
 
 function formatFootnote(event, t) {
   const status = getEffectiveStatus(event);
@@ -62,13 +65,18 @@ function DateTile({date}) {
 export default function EventCard({event, ...cardProps}) {
   const styles = useStyles();
   const {t} = useTranslation('events');
+  const {fontScale} = useWindowDimensions();
   useMinuteTick();
   const isDraft = event.status === 'draft';
   return (
     <Card {...cardProps}>
       <View style={styles.topRow}>
         <DateTile date={event.date} />
-        <EventHeading event={event} numberOfLines={2} style={styles.heading} />
+        <EventHeading
+          event={event}
+          numberOfLines={2}
+          style={[styles.heading, {flexBasis: MIN_HEADING_WIDTH * fontScale}]}
+        />
       </View>
       <InfoPills
         numberOfLines={1}
@@ -93,7 +101,12 @@ export default function EventCard({event, ...cardProps}) {
 }
 
 const useStyles = createStyles(({colors, spacing, radii}) => ({
-  topRow: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  topRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+  },
   dateTile: {
     minWidth: 50,
     minHeight: 54,
@@ -103,7 +116,7 @@ const useStyles = createStyles(({colors, spacing, radii}) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceMuted,
   },
-  heading: {flex: 1},
+  heading: {flexGrow: 1, flexShrink: 1},
   progress: {gap: spacing.sm},
   spreadRow: {
     flexDirection: 'row',

@@ -29,6 +29,11 @@ export default function EventHeading({event, style, ...titleProps}) {
 
 const useStyles = createStyles(({spacing}) => ({
   column: {gap: spacing.xs},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  kind: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  kind: {flexGrow: 1, flexShrink: 1},
 }));

@@ -1,11 +1,12 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
 import Touchable from '../../components/Touchable';
 import useMinuteTick from '../../hooks/useMinuteTick';
+import useWindowSizeClass from '../../hooks/useWindowSizeClass';
 import {createStyles} from '../../theme';
 import {formatRelativeInstant} from '../../utils/dates';
 import {formatParticipant, joinParts} from '../../utils/formatting';
@@ -13,9 +14,6 @@ import AnswerBadge from './AnswerBadge';
 import BadgeRow from './BadgeRow';
 import {getAnswer} from './filterResponses';
 import {getInitials} from './names';
-
-// Below this width, in units of the text size, the answer goes under the name.
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 function SignedTime({signedAt}) {
   const styles = useStyles();
@@ -31,8 +29,7 @@ function SignedTime({signedAt}) {
 function ResponseRow({response, kind, isSelected, isOutdated, onOpen}) {
   const styles = useStyles();
   const {t} = useTranslation('responses');
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const {isNarrow} = useWindowSizeClass();
   const answer = getAnswer(response);
   const answerBadge = <AnswerBadge answer={answer} kind={kind} />;
   const signedTime = <SignedTime signedAt={response.signedAt} />;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import {createStyles} from '../../theme';
@@ -33,7 +33,13 @@ export default function ResponsesTabs({
     return null;
   }
   return (
-    <View role="tablist" style={styles.row}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.row}>
       {tabs.map(tab => {
         const isSelected = tab.value === value;
         const title = t(`tabs.${tab.value}`);
@@ -54,15 +60,15 @@ export default function ResponsesTabs({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({colors, spacing}) => ({
-  row: {flexDirection: 'row', marginHorizontal: spacing.lg},
+  bar: {flexGrow: 0, flexShrink: 0},
+  row: {flexGrow: 1, paddingHorizontal: spacing.lg},
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: 48,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import DocumentCheckIcon from 'react-native-heroicons/outline/DocumentCheckIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
@@ -7,21 +7,19 @@ import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
+import useWindowSizeClass from '../../hooks/useWindowSizeClass';
 import {createStyles} from '../../theme';
 import {getGivenName} from '../../utils/submission';
 import {getDecisionKey} from './messages';
-
-const MIN_HEIGHT_FOR_FULL_HERO = 700;
 
 /** States the recorded decision. `overlap` is the height that the card covers. */
 export default function ReceiptHeader({receipt, overlap, onClose}) {
   const styles = useStyles();
   const {t} = useTranslation('sign');
-  const {height, fontScale} = useWindowDimensions();
+  const {isShort} = useWindowSizeClass();
   const {event, submission} = receipt;
   const {authorized, participantName} = submission;
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_HERO;
-  const markSize = isCompact ? 52 : 76;
+  const markSize = isShort ? 52 : 76;
   return (
     <Header patternRowCount={8}>
       <View style={[styles.hero, {paddingBottom: overlap + 6}]}>
@@ -29,7 +27,7 @@ export default function ReceiptHeader({receipt, overlap, onClose}) {
           style={[
             styles.mark,
             authorized && styles.accentMark,
-            !isCompact && styles.fullMark,
+            !isShort && styles.fullMark,
             {width: markSize, height: markSize},
           ]}>
           <Icon
@@ -41,7 +39,7 @@ export default function ReceiptHeader({receipt, overlap, onClose}) {
         </View>
         <AppText
           role="heading"
-          variant={isCompact ? 'title' : 'display'}
+          variant={isShort ? 'title' : 'display'}
           color="onHeader"
           align="center"
           numberOfLines={3}

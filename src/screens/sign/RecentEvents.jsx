@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import {useDispatch, useSelector} from 'react-redux';
 import Avatar from '../../components/Avatar';
@@ -10,6 +9,7 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import TitleLink from '../../components/TitleLink';
+import useWindowSizeClass from '../../hooks/useWindowSizeClass';
 import {
   guardianDataCleared,
   selectEditedDrafts,
@@ -18,7 +18,6 @@ import {
 import {formatDate} from '../../utils/dates';
 import ClearDataDialog from './ClearDataDialog';
 
-const MIN_WIDTH_FOR_AVATAR = 360;
 const STATUS_TONES = {unfinished: 'warning', signed: 'success'};
 
 function selectStatus(state, code) {
@@ -30,15 +29,14 @@ function selectStatus(state, code) {
 
 function RecentEventRow({event: {code, title, date}, onOpen}) {
   const {t} = useTranslation('sign');
-  const {width, fontScale} = useWindowDimensions();
-  const isWide = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
+  const {isNarrow} = useWindowSizeClass();
   const status = useSelector(state => selectStatus(state, code));
   return (
     <ListRow
-      leading={isWide && <Avatar text={date.slice(-2)} />}
+      leading={!isNarrow && <Avatar text={date.slice(-2)} />}
       title={title}
       subtitle={`${code} · ${formatDate(date, 'dayAndMonth', t)}`}
-      trailing={
+      accessory={
         status && (
           <Badge label={t(`recent.${status}`)} tone={STATUS_TONES[status]} />
         )

@@ -28,7 +28,7 @@ export default function ReviewCards({event, values, onChange}) {
             name: participantName.trim(),
           })}
           subtitle={joinParts(choices)}
-          trailing={
+          accessory={
             <TitleLink label={t('signature.change')} onPress={onChange} />
           }
         />

@@ -34,7 +34,11 @@ export default function SignatureCard({
           onPress={onOpen}>
           <SignatureImage uri={signature?.dataUri} signerName={signerName}>
             <Icon icon={PencilIcon} color="ink" size={26} />
-            <AppText variant="bodyStrong" color="ink" style={styles.prompt}>
+            <AppText
+              variant="bodyStrong"
+              color="ink"
+              align="center"
+              style={styles.prompt}>
               {t('signature.open')}
             </AppText>
           </SignatureImage>
