@@ -1,5 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import ApiError from '../../services/ApiError';
+import * as authService from '../../services/authService';
 import {fill, press, renderApp, server} from '../../testing/renderApp';
 
 async function requestCode(typedEmail) {
@@ -30,9 +32,15 @@ test('the session survives a restart', async () => {
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
 });
 
-test('a code that is already in the inbox signs in after a restart', async () => {
+test('an earlier code signs in when a new one is refused', async () => {
   const {restart} = await renderApp();
   const code = await requestCode('inbox@example.com');
+  // The dev server's rate limits are too wide to reach.
+  jest
+    .spyOn(authService, 'requestSignInCode')
+    .mockRejectedValueOnce(
+      new ApiError({code: 'rate_limited', message: 'Too many requests'}),
+    );
   await restart();
   await fill('E-mail', 'inbox@example.com');
   await press('Send me a code');
