@@ -58,7 +58,7 @@ export default function Dialog({
               label={cancelLabel ?? t('cancel')}
               onPress={handleClose}
               style={styles.button}
-            />{' '}
+            />
             <Button {...action} style={styles.button} />
           </Columns>
         </View>

@@ -38,9 +38,8 @@ export function createLabelList(labels = []) {
 export function getAllLabels({labels, pendingText}, rule) {
   const keys = new Set(labels.map(rule.buildKey));
   const allLabels = [...labels];
-  for (const label of pendingText
-    .split(rule.separator)
-    .map(collapseWhitespace)) {
+  for (const text of pendingText.split(rule.separator)) {
+    const label = collapseWhitespace(text);
     const key = rule.buildKey(label);
     if (label !== '' && !keys.has(key)) {
       keys.add(key);

@@ -43,8 +43,8 @@ export default function CountsCard({event, participantList}) {
         />
         {waitingCount !== null && (
           <Count value={waitingCount} label={t('detail.waiting')} />
-        )}{' '}
-      </Columns>{' '}
+        )}
+      </Columns>
       <AnswerBar event={event} />
       <AppText variant="label" align="center">
         {formatAnsweredCount(event, t)}

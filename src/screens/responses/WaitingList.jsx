@@ -100,7 +100,7 @@ export default function WaitingList({
       )}
       {filterByType(visibleRows, 'unanswered').length > 0 && (
         <AppText variant="secondary" color="textSecondary">
-          {t('waiting.paperHint')}{' '}
+          {t('waiting.paperHint')}
         </AppText>
       )}
       {filterByType(visibleRows, 'outdated').length > 0 && (

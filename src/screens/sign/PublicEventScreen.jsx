@@ -19,9 +19,9 @@ import {
 } from '../../store/guardianSlice';
 import {openDraft} from '../../store/guardianThunks';
 import {listChangedDetails} from '../../utils/eventChanges';
+import ClearEventDataLink from './ClearEventDataLink';
 import {CorrectionNotice, UnconfirmedNotice} from './DraftNotices';
 import {EventDetailsCard, TermsCard} from './EventCards';
-import ClearEventDataLink from './ClearEventDataLink';
 import ReceiptList from './ReceiptList';
 
 function ClosedNotice({hasUnsentInput}) {
