@@ -2,11 +2,8 @@ import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
-import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import ChipGroup from '../../components/ChipGroup';
-import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import QueryState from '../../components/QueryState';
 import RefreshErrorNotice from '../../components/RefreshErrorNotice';
@@ -18,27 +15,9 @@ import {useEvents} from '../../hooks/useEvents';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import {createStyles} from '../../theme';
 import DeleteEventDialog from './DeleteEventDialog';
+import EmptyEvents from './EmptyEvents';
 import {EVENT_FILTERS, filterEvents} from './filterEvents';
 import SwipeableEventCard from './SwipeableEventCard';
-
-function EmptyEvents({reason, onCreate}) {
-  const {t} = useTranslation('events');
-  const canCreate = reason === 'account' || reason === 'upcoming';
-  return (
-    <EmptyState
-      icon={reason === 'search' ? MagnifyingGlassIcon : CalendarDaysIcon}
-      title={t(`empty.${reason}.title`)}
-      message={t(`empty.${reason}.message`)}
-      action={
-        canCreate && {
-          label: t('createEvent'),
-          icon: PlusIcon,
-          onPress: onCreate,
-        }
-      }
-    />
-  );
-}
 
 export default function EventsScreen({navigation}) {
   const styles = useStyles();
@@ -60,13 +39,6 @@ export default function EventsScreen({navigation}) {
     event => setDeletion({event, isOpen: true}),
     [],
   );
-
-  const getEmptyReason = events => {
-    if (events.length === 0) {
-      return 'account';
-    }
-    return isSearching ? 'search' : filter;
-  };
 
   const header = (
     <TabHeader
@@ -119,7 +91,10 @@ export default function EventsScreen({navigation}) {
             ListHeaderComponent={listHeader}
             ListEmptyComponent={
               <EmptyEvents
-                reason={getEmptyReason(events)}
+                events={events}
+                filter={filter}
+                isSearching={isSearching}
+                onShowDrafts={() => setFilter('drafts')}
                 onCreate={handleCreate}
               />
             }

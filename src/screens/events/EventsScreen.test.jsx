@@ -33,6 +33,13 @@ test('acceptance check 1: a new account shows the empty state and a create butto
   expect(screen.getByRole('button', {name: 'Create event'})).toBeEnabled();
 });
 
+test('an account with only a draft is led to it', async () => {
+  await organizer.createDraft({title: 'Museum'});
+  await renderApp({organizer});
+  await press('See drafts');
+  expect(await screen.findByText('Museum')).toBeOnTheScreen();
+});
+
 test('a card counts the answers against the expected total', async () => {
   await server.sign(await organizer.publishEvent({expectedCount: 30}));
   await renderApp({organizer});
