@@ -11,7 +11,7 @@ import {buildBlankForm} from './blankForm';
 import {buildFileName, formatZonedInstant} from './formatting';
 import {TEXT_STYLES} from './layout/styles';
 import {buildParticipantList} from './participantLists';
-import {groupByClass} from './participants';
+import {groupByClass, groupByTransport} from './participants';
 import {buildSignedForms} from './signedForms';
 
 function buildFormHtml({event = buildEvent(), form, context = buildContext()}) {
@@ -124,6 +124,38 @@ test('classes follow the event’s order and spelling, then removed ones, then n
     'Old class',
     null,
   ]);
+});
+
+describe('transport groups', () => {
+  function listGroupSizes(transportOptions, transports) {
+    const participants = transports.map(transport =>
+      buildParticipant({transport}),
+    );
+    return groupByTransport(participants, {transportOptions}).map(group => [
+      group.label,
+      group.participants.length,
+    ]);
+  }
+
+  test('options that differ only in punctuation stay apart', () => {
+    expect(listGroupSizes(['Van', 'Van*'], ['Van', 'Van*', 'Van*'])).toEqual([
+      ['Van', 1],
+      ['Van*', 2],
+    ]);
+  });
+
+  test('an option of punctuation alone does not take those without transport', () => {
+    expect(listGroupSizes(['—'], ['—', null])).toEqual([
+      ['—', 1],
+      [null, 1],
+    ]);
+  });
+
+  test('an earlier spelling joins the corrected option', () => {
+    expect(listGroupSizes(['Ônibus'], ['onibus', 'Ônibus'])).toEqual([
+      ['Ônibus', 2],
+    ]);
+  });
 });
 
 test('the blank form draws the QR code of the event’s link', () => {

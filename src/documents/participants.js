@@ -31,12 +31,26 @@ export function groupByClass(participants, event) {
   });
 }
 
+/**
+ * An earlier spelling of an option joins that option. Two current options stay
+ * apart even when they normalize alike, as `Van` and `Van*` do.
+ */
+function getTransportKey(transport, options) {
+  if (!transport || options.includes(transport)) {
+    return transport ?? '';
+  }
+  const normalized = normalizeText(transport);
+  return (
+    options.find(option => normalizeText(option) === normalized) ?? transport
+  );
+}
+
 /** @returns {{key: string, label: ?string, participants: object[]}[]} */
 export function groupByTransport(participants, event) {
   return groupParticipants(participants, {
     labels: event.transportOptions,
     getLabel: participant => participant.transport,
-    getKey: transport => normalizeText(transport ?? ''),
+    getKey: transport => getTransportKey(transport, event.transportOptions),
   });
 }
 
