@@ -74,6 +74,14 @@ test.describe('a signed form', () => {
     expect(flatText).toContain('Photos? No Allergies? Not answered');
   });
 
+  test('keeps a long word in the class whole', async ({context}) => {
+    const {text} = await printForm(context, {
+      form: {className: 'Fundamental II'},
+    });
+
+    expect(text).toContain('Fundamental');
+  });
+
   test('states a decline', async ({context}) => {
     const {flatText} = await printForm(context, {form: {authorized: false}});
 
@@ -136,6 +144,14 @@ test.describe('a list', () => {
         /Trip to the zoo.*14 May 2027.*School bus.*Participant +Class/s,
       );
     }
+  });
+
+  test('keeps a long word in a class whole', async ({context}) => {
+    const {text} = await printList(context, 'busList', {
+      participants: [{className: 'Fundamental II'}],
+    });
+
+    expect(text).toContain('Fundamental');
   });
 
   test('keeps those whose transport was removed or never chosen', async ({

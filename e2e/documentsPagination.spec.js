@@ -161,7 +161,7 @@ for (const fontFamily of FONT_FAMILIES) {
     expect(flatText.match(/W\d+/g)).toEqual(words);
   });
 
-  test(`terms of 5,000 characters and three answers fit one page in ${fontFamily}`, async ({
+  test(`terms of 5,000 characters, long names and three answers fit one page in ${fontFamily}`, async ({
     context,
   }) => {
     const questions = [
@@ -169,8 +169,16 @@ for (const fontFamily of FONT_FAMILIES) {
       'Pode aparecer nas fotos da turma?',
       'Como será o almoço?',
     ].map(label => buildQuestion(label));
-    const event = buildEvent({description: buildTerms(5000), questions});
-    const form = buildSignedForm({answers: buildAnswers(event, 'Não')});
+    const event = buildEvent({
+      title: 'Estudo do meio: Jardim Botânico, Museu de Zoologia e Planetário',
+      description: buildTerms(5000),
+      questions,
+    });
+    const form = buildSignedForm({
+      participantName: 'Maria Eduarda Conceição de Albuquerque Figueiredo',
+      guardianName: 'Ana Carolina Nascimento de Albuquerque Figueiredo',
+      answers: buildAnswers(event, 'Não'),
+    });
     const {html} = buildSignedForms(
       {event, forms: [form], termsVersions: [event]},
       buildContext({language: 'pt-BR'}),

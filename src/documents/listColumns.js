@@ -5,6 +5,7 @@ import {formatAnswer, joinParts} from '../utils/formatting';
 import {formatPhone} from '../utils/phone';
 import {createCheckbox} from './layout/graphics';
 import {createNestedRow, createText} from './layout/rows';
+import {getClassWidth} from './pages';
 
 // More questions than this share one column, since each would be too narrow.
 const MAX_QUESTION_COLUMN_COUNT = 3;
@@ -40,10 +41,11 @@ function createNameColumn(t) {
   };
 }
 
-function createClassColumn(t) {
+function createClassColumn(participants, t) {
+  const classNames = new Set(participants.map(({className}) => className));
   return {
     title: t('documents:fields.class'),
-    width: 46,
+    width: getClassWidth([...classNames], 'small'),
     listItems: ({participant}) => [createText('small', participant.className)],
   };
 }
@@ -119,7 +121,8 @@ export function listBusColumns({questions, participants}, t) {
   return [
     NUMBER_COLUMN,
     createNameColumn(t),
-    participants.some(({className}) => className) && createClassColumn(t),
+    participants.some(({className}) => className) &&
+      createClassColumn(participants, t),
     createGuardianColumn({isStacked: questions.length > 0}, t),
     ...listQuestionColumns(questions, t),
     createCheckColumn(t('documents:fields.wayOut'), 26),

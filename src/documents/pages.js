@@ -6,7 +6,8 @@ import {formatSchedule} from './formatting';
 import {renderHtmlDocument} from './layout/html';
 import {paginateRows} from './layout/paginate';
 import {createRow, createText, renderPage} from './layout/rows';
-import {CONTENT_HEIGHT} from './layout/styles';
+import {CONTENT_HEIGHT, TEXT_STYLES} from './layout/styles';
+import {measureText} from './layout/textMetrics';
 
 /**
  * @typedef {object} DocumentContext
@@ -26,6 +27,9 @@ const TERMS_LAYOUTS = [
   {textStyle: 'densePrint', rowStyle: 'denseParagraph', hasTitle: false},
 ];
 
+const MIN_CLASS_WIDTH = 46;
+const MAX_CLASS_WIDTH = 72;
+
 function formatOrigin({t, generatedAt}) {
   const time = formatInstant(generatedAt, t);
   return joinParts([t('common:appName'), t('documents:generatedAt', {time})]);
@@ -40,12 +44,26 @@ function createRunningHead({origin, heading, pageLabel}) {
 }
 
 /** `details` is an event or a terms version. */
-export function listMastheadItems(documentName, details, t) {
+export function listMastheadItems(
+  documentName,
+  details,
+  t,
+  titleStyle = 'title',
+) {
   return [
     createText('smallStrong', documentName.toUpperCase()),
-    createText('title', details.title),
+    createText(titleStyle, details.title),
     createText('small', formatSchedule(details, t)),
   ];
+}
+
+/** The width of a cell in which no ordinary word of `classNames` is broken. */
+export function getClassWidth(classNames, styleName) {
+  const widths = classNames
+    .filter(Boolean)
+    .flatMap(className => className.split(' '))
+    .map(word => Math.ceil(measureText(word, TEXT_STYLES[styleName])));
+  return Math.min(Math.max(MIN_CLASS_WIDTH, ...widths), MAX_CLASS_WIDTH);
 }
 
 export function createSectionRow(title) {
@@ -94,9 +112,17 @@ export function createPaginator(details, context) {
       createText('small', eventLine),
     ];
     const continuationRows = [createRow('block', [{items}])];
-    return rowVariants
-      .map(rows => paginateRows(rows, {pageHeight, continuationRows}))
-      .reduce((best, pages) => (pages.length < best.length ? pages : best));
+    let bestPages;
+    for (const rows of rowVariants) {
+      const pages = paginateRows(rows, {pageHeight, continuationRows});
+      if (pages.length === 1) {
+        return pages;
+      }
+      if (!bestPages || pages.length < bestPages.length) {
+        bestPages = pages;
+      }
+    }
+    return bestPages;
   };
 }
 

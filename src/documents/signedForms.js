@@ -6,6 +6,7 @@ import {createImage, createMark, createRule} from './layout/graphics';
 import {createRow, createText} from './layout/rows';
 import {
   createSectionRow,
+  getClassWidth,
   listMastheadItems,
   listTermsVariants,
   createPaginator,
@@ -16,7 +17,13 @@ const JPEG_BASE64_PREFIX = '/9j/';
 const PNG_BASE64_PREFIX = 'iVBORw0KGgo';
 const SIGNATURE_HEIGHT = 45;
 
-function createVerdictRow(form, {kind}, t) {
+// The smaller styles are used only when they save a page.
+const OPENING_TEXT_STYLES = [
+  {title: 'title', statement: 'body', value: 'smallStrong'},
+  {title: 'heading', statement: 'finePrint', value: 'captionStrong'},
+];
+
+function createVerdictRow(form, {kind}, textStyles, t) {
   const {participantName, authorized} = form;
   const answer = authorized ? 'accepted' : 'declined';
   const verdict = t(`documents:${kind}.${answer}`).toUpperCase();
@@ -25,15 +32,21 @@ function createVerdictRow(form, {kind}, t) {
   });
   return createRow('box', [
     {width: 30, items: [createMark(authorized ? 'check' : 'cross', 30)]},
-    {items: [createText('verdict', verdict), createText('body', statement)]},
+    {
+      items: [
+        createText('verdict', verdict),
+        createText(textStyles.statement, statement),
+      ],
+    },
   ]);
 }
 
-function createPeopleRow(form, t) {
+function createPeopleRow(form, textStyles, t) {
   const phone = form.guardianPhone && formatPhone(form.guardianPhone);
+  const classWidth = getClassWidth([form.className], textStyles.value);
   const fields = [
     {name: 'participant', value: form.participantName, weight: 3},
-    {name: 'class', value: form.className, weight: 1},
+    {name: 'class', value: form.className, width: classWidth},
     {name: 'guardian', value: form.guardianName, weight: 3},
     {name: 'phone', value: phone, width: 78},
     {name: 'transport', value: form.transport, weight: 2.2},
@@ -46,7 +59,7 @@ function createPeopleRow(form, t) {
         ...size,
         items: [
           createText('caption', t(`documents:fields.${name}`)),
-          createText('smallStrong', value),
+          createText(textStyles.value, value),
         ],
       })),
   );
@@ -127,36 +140,45 @@ function layOutTermsVersion(terms, context) {
   const documentName = t(`documents:${terms.kind}.name`);
   return {
     terms,
-    mastheadRow: createRow('block', [
-      {items: listMastheadItems(documentName, terms, t)},
-    ]),
+    openingVariants: OPENING_TEXT_STYLES.map(textStyles => ({
+      textStyles,
+      mastheadRow: createRow('block', [
+        {items: listMastheadItems(documentName, terms, t, textStyles.title)},
+      ]),
+    })),
     termsVariants: listTermsVariants(terms, t),
     paginate: createPaginator(terms, context),
   };
 }
 
-function paginateForm(form, {terms, mastheadRow, termsVariants, paginate}, t) {
-  const openingRows = [
-    mastheadRow,
-    createVerdictRow(form, terms, t),
-    createPeopleRow(form, t),
-  ];
+/** Yields the form's rows, from the most readable layout to the most compact. */
+function* generateRowVariants(
+  form,
+  {terms, openingVariants, termsVariants},
+  t,
+) {
   const closingRows = [
     ...listAnswerRows(form, terms, t),
     createSignatureRow(form, terms, t),
   ];
+  for (const {textStyles, mastheadRow} of openingVariants) {
+    const openingRows = [
+      mastheadRow,
+      createVerdictRow(form, terms, textStyles, t),
+      createPeopleRow(form, textStyles, t),
+    ];
+    for (const termsRows of termsVariants) {
+      yield [...openingRows, ...termsRows, ...closingRows];
+    }
+  }
+}
+
+function paginateForm(form, layout, t) {
   const subject = joinParts([
     form.participantName,
     t('documents:receipt', {receiptNo: form.receiptNo}),
   ]);
-  return paginate(
-    subject,
-    termsVariants.map(termsRows => [
-      ...openingRows,
-      ...termsRows,
-      ...closingRows,
-    ]),
-  );
+  return layout.paginate(subject, generateRowVariants(form, layout, t));
 }
 
 /**
