@@ -11,8 +11,9 @@ macro_rules! define_id {
         pub struct $name(pub uuid::Uuid);
 
         impl $name {
+            /// Version 7 ids ascend with time, so new rows share the last page of an index.
             pub fn generate() -> Self {
-                Self(uuid::Uuid::new_v4())
+                Self(uuid::Uuid::now_v7())
             }
         }
 

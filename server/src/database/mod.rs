@@ -2,6 +2,7 @@
 
 mod backup;
 mod housekeeping;
+mod scheduling;
 mod writer;
 
 use std::str::FromStr;
@@ -27,7 +28,7 @@ const WAIT_TIMEOUT: Duration = Duration::from_secs(5);
 /// Four times the default, so that a checkpoint writes a busy index page once for more commits.
 const CHECKPOINT_PAGE_COUNT: u32 = 4000;
 /// Rows cross from the connection's thread through a channel of this size.
-const ROW_BUFFER_SIZE: usize = 1024;
+const ROW_BUFFER_SIZE: usize = 256;
 
 pub struct Database {
     url: String,
@@ -107,6 +108,23 @@ impl Database {
         A: FnOnce(&T) + Send + 'static,
     {
         self.writer.write(closure, after_commit).await
+    }
+
+    /// Repeats `closure`, which returns the number of rows that it changed, until that is 0, and
+    /// returns the sum. Each call is its own write, so other writes proceed in between.
+    pub async fn write_in_chunks<F>(&self, closure: F) -> ApiResult<u64>
+    where
+        F: AsyncFnOnce(&mut SqliteConnection) -> ApiResult<u64>
+            + for<'c> WriteClosure<'c, u64>
+            + Clone,
+    {
+        let mut total_row_count = 0;
+        loop {
+            match self.write(closure.clone()).await? {
+                0 => return Ok(total_row_count),
+                row_count => total_row_count += row_count,
+            }
+        }
     }
 
     /// Runs `task` between two batches of writes.

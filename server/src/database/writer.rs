@@ -6,12 +6,12 @@ use std::panic::{AssertUnwindSafe, catch_unwind};
 use anyhow::anyhow;
 use futures_util::FutureExt;
 use futures_util::future::BoxFuture;
-use rand::seq::IndexedRandom;
 use sqlx::sqlite::SqliteConnectOptions;
 use sqlx::{ConnectOptions, Connection, SqliteConnection};
 use tokio::sync::{mpsc, oneshot};
 
 use super::Housekeeping;
+use super::scheduling::configure_writer_thread;
 use crate::error::{ApiError, ApiResult};
 
 pub const WRITE_QUEUE_CAPACITY: usize = 1024;
@@ -62,7 +62,7 @@ impl Writer {
         let runtime = tokio::runtime::Handle::current();
         let thread = std::thread::Builder::new().name("database-writer".into());
         thread.spawn(move || {
-            pin_current_thread();
+            configure_writer_thread();
             match runtime.block_on(options.connect()) {
                 Ok(connection) => {
                     ready_sender.send(Ok(())).ok();
@@ -123,16 +123,6 @@ impl Writer {
         self.queue
             .try_send(command)
             .map_err(|_| ApiError::Unavailable)
-    }
-}
-
-/// The writer and SQLx's connection thread take turns at every statement. On Linux that thread
-/// inherits this affinity, so a turn is a context switch instead of a wake-up of an idle core.
-/// Where affinity cannot be set, writes are only slower.
-fn pin_current_thread() {
-    let core_ids = core_affinity::get_core_ids().unwrap_or_default();
-    if let Some(&core_id) = core_ids.choose(&mut rand::rng()) {
-        core_affinity::set_for_current(core_id);
     }
 }
 

@@ -108,7 +108,7 @@ pub async fn delete_event(state: &AppState, owner_id: UserId, event_id: EventId)
         .write_then(
             async move |connection| {
                 let is_deleted =
-                    queries::delete_owned_event(connection, owner_id, event_id).await?;
+                    queries::mark_event_deleted(connection, owner_id, event_id).await?;
                 is_deleted.then_some(()).ok_or(ApiError::NotFound)
             },
             move |()| shared_state.hub.notify(owner_id, &message),
@@ -155,6 +155,7 @@ async fn insert_draft(
         roster_count: 0,
         organizer_name: owner.display_name,
     };
+    queries::erase_event_if_deleted(connection, event_id).await?;
     queries::save_event(connection, &event).await?;
     Ok(event)
 }

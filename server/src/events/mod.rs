@@ -1,6 +1,7 @@
 //! Events: their details, status, terms versions and public view.
 
 mod editing;
+mod erasure;
 mod input;
 mod listing;
 mod model;
@@ -13,6 +14,7 @@ mod time_of_day;
 mod write;
 
 pub use editing::{create_event, delete_event, duplicate_event, update_event};
+pub use erasure::erase_deleted_events;
 pub use input::EventInput;
 pub use listing::{get_event, list_events, list_terms_versions};
 pub use model::{

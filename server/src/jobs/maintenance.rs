@@ -4,7 +4,7 @@ use chrono_tz::America::Sao_Paulo;
 
 use crate::database::Housekeeping;
 use crate::state::AppState;
-use crate::{auth, media};
+use crate::{auth, events, media};
 
 /// Writes wait while the file is rebuilt, so a larger one is rebuilt only in the quiet hour.
 const MAX_DAYTIME_COMPACTION_BYTES: i64 = 32 * 1024 * 1024;
@@ -16,6 +16,7 @@ pub async fn run_maintenance(state: AppState) -> anyhow::Result<()> {
     state.rate_limiters.remove_idle_entries();
     state.hub.remove_closed_sockets();
     auth::delete_expired_credentials(&state).await?;
+    events::erase_deleted_events(&state).await?;
     media::erase_expired_media(&state).await?;
 
     let max_byte_count = match state.clock.now().with_timezone(&Sao_Paulo).hour() {

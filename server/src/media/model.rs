@@ -1,5 +1,6 @@
 use std::fmt;
 
+use chrono::Utc;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -9,8 +10,10 @@ use utoipa::ToSchema;
 pub struct MediaKey(String);
 
 impl MediaKey {
+    /// 128 random bits follow a timestamp, so new keys share the last page of an index.
     pub(super) fn generate() -> Self {
-        Self(hex::encode(rand::random::<[u8; 16]>()))
+        let timestamp = Utc::now().timestamp_millis();
+        Self(format!("{timestamp:012x}{:032x}", rand::random::<u128>()))
     }
 
     pub fn as_str(&self) -> &str {

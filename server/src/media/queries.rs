@@ -13,6 +13,13 @@ pub(super) struct UploadOrigin {
     pub client_address: String,
 }
 
+pub(super) struct Upload {
+    pub key: MediaKey,
+    pub image: InspectedImage,
+    pub origin: UploadOrigin,
+    pub expires_at: DateTime<Utc>,
+}
+
 /// Bytes of unattached uploads of one kind.
 pub(super) struct UnattachedBytes {
     pub from_address: i64,
@@ -27,62 +34,49 @@ pub(super) struct MediaAccess {
     pub is_public: bool,
 }
 
-/// Counts each upload as at least `min_byte_count`, which bounds the number of rows too.
-pub(super) async fn sum_unattached_bytes(
+/// Returns the unattached bytes of the image's kind, this upload included. Each upload counts as
+/// at least `min_byte_count`, which bounds the number of rows too.
+pub(super) async fn insert_upload(
     connection: &mut SqliteConnection,
-    kind: MediaKind,
-    origin: &UploadOrigin,
+    upload: Upload,
     min_byte_count: i64,
     now: DateTime<Utc>,
 ) -> sqlx::Result<UnattachedBytes> {
+    let Upload { image, origin, .. } = upload;
+    // The statements of one query are one round trip to the connection's thread.
     sqlx::query_as!(
         UnattachedBytes,
-        r#"SELECT
-            coalesce(sum(size) FILTER (WHERE client_address = ?1), 0) AS "from_address: _",
-            coalesce(sum(size) FILTER (WHERE event_id = ?2 OR uploader_id = ?3), 0) AS "for_target: _",
+        r#"INSERT INTO media (key, kind, event_id, uploader_id, client_address, expires_at,
+            byte_count, content_hash)
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?);
+        INSERT INTO media_contents (media_id, preview, content) VALUES (last_insert_rowid(), ?, ?);
+        SELECT
+            coalesce(sum(size) FILTER (WHERE client_address = ?), 0) AS "from_address: _",
+            coalesce(sum(size) FILTER (WHERE event_id = ? OR uploader_id = ?), 0) AS "for_target: _",
             coalesce(sum(size), 0) AS "total: _"
         FROM (
-            SELECT client_address, event_id, uploader_id, max(byte_count, ?4) AS size
-            FROM media WHERE expires_at > ?5 AND kind = ?6
+            SELECT client_address, event_id, uploader_id, max(byte_count, ?) AS size
+            FROM media WHERE expires_at > ? AND kind = ?
         )"#,
+        upload.key,
+        image.kind,
+        origin.event_id,
+        origin.uploader_id,
+        origin.client_address,
+        upload.expires_at,
+        image.count_bytes(),
+        image.content_hash,
+        image.preview,
+        image.content,
         origin.client_address,
         origin.event_id,
         origin.uploader_id,
         min_byte_count,
         now,
-        kind,
+        image.kind,
     )
     .fetch_one(connection)
     .await
-}
-
-pub(super) async fn insert_upload(
-    connection: &mut SqliteConnection,
-    image: InspectedImage,
-    origin: &UploadOrigin,
-    expires_at: DateTime<Utc>,
-) -> sqlx::Result<MediaKey> {
-    let key = MediaKey::generate();
-    // Two statements in one query are one round trip to the connection's thread.
-    sqlx::query!(
-        "INSERT INTO media (key, kind, event_id, uploader_id, client_address, expires_at,
-            byte_count, content_hash)
-        VALUES (?, ?, ?, ?, ?, ?, ?, ?);
-        INSERT INTO media_contents (media_id, preview, content) VALUES (last_insert_rowid(), ?, ?)",
-        key,
-        image.kind,
-        origin.event_id,
-        origin.uploader_id,
-        origin.client_address,
-        expires_at,
-        image.count_bytes(),
-        image.content_hash,
-        image.preview,
-        image.content,
-    )
-    .execute(connection)
-    .await?;
-    Ok(key)
 }
 
 /// Returns the signature's hash, or `None` unless `key` is an unexpired, unattached upload for

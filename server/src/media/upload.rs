@@ -5,7 +5,7 @@ use std::time::Duration;
 use chrono::TimeDelta;
 
 use super::inspection::inspect_image;
-use super::queries::{self, UnattachedBytes, UploadOrigin};
+use super::queries::{self, UnattachedBytes, Upload, UploadOrigin};
 use super::{MediaKey, MediaKind};
 use crate::auth::UserId;
 use crate::error::{ApiError, ApiResult};
@@ -38,14 +38,14 @@ pub struct UploadQuotaConfig {
 }
 
 impl UploadQuotaConfig {
-    fn check(&self, used: &UnattachedBytes, added_bytes: i64) -> ApiResult<()> {
+    fn check(&self, used: &UnattachedBytes) -> ApiResult<()> {
         let is_exceeded = [
             (used.from_address, self.unattached_megabytes_per_address),
             (used.for_target, self.unattached_megabytes_per_event),
             (used.total, self.unattached_megabytes_total),
         ]
         .into_iter()
-        .any(|(bytes, megabytes)| bytes + added_bytes > i64::from(megabytes) * BYTES_PER_MEGABYTE);
+        .any(|(bytes, megabytes)| bytes > i64::from(megabytes) * BYTES_PER_MEGABYTE);
         if is_exceeded {
             return Err(ApiError::RateLimited {
                 retry_after: QUOTA_RETRY_AFTER,
@@ -112,22 +112,22 @@ pub async fn store_upload(
         return Err(ApiError::PayloadTooLarge);
     }
     let image = inspect_image(kind, content).await?;
-    let origin = target.build_origin(address);
     let (shared_state, now) = (state.clone(), state.clock.now());
+    let key = MediaKey::generate();
+    let upload = Upload {
+        key: key.clone(),
+        image,
+        origin: target.build_origin(address),
+        expires_at: now + UNATTACHED_LIFETIME,
+    };
     state
         .database
         .write(async move |connection| {
-            let used =
-                queries::sum_unattached_bytes(connection, kind, &origin, MIN_COUNTED_BYTES, now)
-                    .await?;
-            let added_bytes = image.count_bytes().max(MIN_COUNTED_BYTES);
-            shared_state
-                .config
-                .upload_quotas
-                .check(&used, added_bytes)?;
-            queries::insert_upload(connection, image, &origin, now + UNATTACHED_LIFETIME)
+            let used = queries::insert_upload(connection, upload, MIN_COUNTED_BYTES, now)
                 .await
-                .map_err(|error| target.map_insert_error(error))
+                .map_err(|error| target.map_insert_error(error))?;
+            shared_state.config.upload_quotas.check(&used)
         })
-        .await
+        .await?;
+    Ok(key)
 }

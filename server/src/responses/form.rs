@@ -103,11 +103,13 @@ fn select_option(
             _ => Err(FieldErrorCode::Required),
         };
     }
-    let key = build_key(input);
-    options
-        .iter()
-        .map(AsRef::as_ref)
-        .find(|option| build_key(option) == key)
+    let mut labels = options.iter().map(AsRef::as_ref);
+    let exact_match = labels.clone().find(|&option| option == input);
+    exact_match
+        .or_else(|| {
+            let key = build_key(input);
+            labels.find(|option| build_key(option) == key)
+        })
         .map(|option| Some(option.to_owned()))
         .ok_or(FieldErrorCode::NotAnOption)
 }

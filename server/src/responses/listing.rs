@@ -1,24 +1,38 @@
 //! Reading the responses to an organizer's own events.
 
+use futures_util::TryStreamExt;
+
 use super::{Response, ResponseId, queries};
 use crate::auth::UserId;
 use crate::error::ApiResult;
 use crate::events::{self, EventId};
 use crate::state::AppState;
 
-/// Returns valid and void responses, newest first.
-pub async fn list_responses(
+/// Returns a `ResponseList` as JSON: valid and void responses, newest first. Each row is
+/// serialized while SQLite reads the next, so the rows are never all in memory.
+pub(super) async fn serialize_response_list(
     state: &AppState,
     owner_id: UserId,
     event_id: EventId,
-) -> ApiResult<Vec<Response>> {
+) -> ApiResult<Vec<u8>> {
     let mut connection = state.database.acquire_reader().await?;
-    let responses = queries::list_owned_responses(&mut connection, owner_id, event_id).await?;
-    if responses.is_empty() {
+    let mut json = Vec::from(r#"{"responses":["#);
+    let mut is_empty = true;
+    let mut responses = queries::stream_owned_responses(&mut connection, owner_id, event_id);
+    while let Some(response) = responses.try_next().await? {
+        if !is_empty {
+            json.push(b',');
+        }
+        serde_json::to_writer(&mut json, &response).map_err(anyhow::Error::from)?;
+        is_empty = false;
+    }
+    drop(responses);
+    if is_empty {
         // Tells an event without responses from one that the organizer does not own.
         events::queries::get_owned_event(&mut connection, owner_id, event_id).await?;
     }
-    Ok(responses)
+    json.extend(b"]}");
+    Ok(json)
 }
 
 pub async fn get_response(

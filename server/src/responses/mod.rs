@@ -15,7 +15,7 @@ mod submission;
 mod voiding;
 
 pub use client::Client;
-pub use listing::{get_response, list_responses};
+pub use listing::get_response;
 pub use model::{Answers, ParticipantId, Response, ResponseId, ResponseSource, ResponseStatus};
 pub use paper::{PaperAnswer, record_paper_answer};
 pub use receipts::{Receipt, SignedCopy, get_signed_copy};

@@ -1,7 +1,8 @@
 use chrono::{DateTime, Utc};
+use futures_util::stream::BoxStream;
 use sqlx::SqliteConnection;
 
-use super::{ParticipantId, Response, ResponseId};
+use super::{Response, ResponseId};
 use crate::auth::UserId;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{EventId, ResponseCounts};
@@ -57,19 +58,18 @@ pub async fn list_responses(
         .await
 }
 
-/// Like [`list_responses`], and returns none for another organizer's event.
-pub(super) async fn list_owned_responses(
+/// Like [`list_responses`], one row at a time. It yields none for another organizer's event.
+pub(super) fn stream_owned_responses(
     connection: &mut SqliteConnection,
     owner_id: UserId,
     event_id: EventId,
-) -> sqlx::Result<Vec<Response>> {
+) -> BoxStream<'_, sqlx::Result<Response>> {
     select_responses!(
         "event_id = (SELECT id FROM events WHERE id = ? AND owner_id = ?) ORDER BY sequence DESC",
         event_id,
         owner_id
     )
-    .fetch_all(connection)
-    .await
+    .fetch(connection)
 }
 
 /// Returns at most `limit` valid responses, oldest first.
@@ -145,17 +145,27 @@ pub(super) async fn find_stored_request(
     .await
 }
 
+/// Returns the event's new counts, and whether the participant now has several valid responses.
 pub(super) async fn insert_response(
     connection: &mut SqliteConnection,
     response: &Response,
     metadata: &ResponseMetadata,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO responses (id, event_id, terms_version, participant_id, participant_key,
+) -> sqlx::Result<(ResponseCounts, bool)> {
+    // The statements of one query are one round trip to the connection's thread.
+    let row = sqlx::query!(
+        r#"INSERT INTO responses (id, event_id, terms_version, participant_id, participant_key,
             source, guardian_name, guardian_phone, participant_name, class_name, transport,
             authorized, adult_confirmed, signature_key, signed_at, search_text, receipt_no,
             receipt_token, request_hash, content_hash, client_address, user_agent, answers)
-        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?);
+        SELECT response_count AS "response_count: u32",
+            authorized_count AS "authorized_count: u32",
+            participant_count AS "participant_count: u32",
+            EXISTS (
+                SELECT 1 FROM responses WHERE participant_id = ? AND status = 'valid'
+                LIMIT 1 OFFSET 1
+            ) AS "has_duplicate!: bool"
+        FROM events WHERE id = ?"#,
         response.id,
         response.event_id,
         response.terms_version,
@@ -179,29 +189,8 @@ pub(super) async fn insert_response(
         metadata.client_address,
         metadata.user_agent,
         response.answers,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Returns the event's counts, and whether the participant has several valid responses.
-pub(super) async fn get_counts_and_duplicate_flag(
-    connection: &mut SqliteConnection,
-    event_id: EventId,
-    participant_id: ParticipantId,
-) -> sqlx::Result<(ResponseCounts, bool)> {
-    let row = sqlx::query!(
-        r#"SELECT response_count AS "response_count: u32",
-            authorized_count AS "authorized_count: u32",
-            participant_count AS "participant_count: u32",
-            EXISTS (
-                SELECT 1 FROM responses WHERE participant_id = ? AND status = 'valid'
-                LIMIT 1 OFFSET 1
-            ) AS "has_duplicate!: bool"
-        FROM events WHERE id = ?"#,
-        participant_id,
-        event_id,
+        response.participant_id,
+        response.event_id,
     )
     .fetch_one(connection)
     .await?;

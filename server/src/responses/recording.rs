@@ -160,10 +160,8 @@ pub(super) async fn record_response(
         client_address: client.address.0.to_string(),
         user_agent: client.user_agent,
     };
-    queries::insert_response(connection, &response, &metadata).await?;
-
     let (counts, has_duplicate) =
-        queries::get_counts_and_duplicate_flag(connection, event.id, participant_id).await?;
+        queries::insert_response(connection, &response, &metadata).await?;
     // Checked on the result, so that a correction still fits into a full event.
     if counts.response_count > MAX_VALID_RESPONSE_COUNT {
         return Err(ApiError::field(

@@ -1,10 +1,12 @@
 use axum::extract::State;
-use axum::http::StatusCode;
-use serde::{Deserialize, Serialize};
+use axum::http::{StatusCode, header};
+use axum::response::IntoResponse;
+use serde::Deserialize;
 use utoipa::{OpenApi, ToSchema};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use super::listing::serialize_response_list;
 use super::{Client, PaperAnswer, Receipt, Response, ResponseId, Submission};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
@@ -27,7 +29,11 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(submit_response))
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(ToSchema)]
+#[expect(
+    dead_code,
+    reason = "describes the body, which is serialized row by row"
+)]
 struct ResponseList {
     responses: Vec<Response>,
 }
@@ -50,9 +56,9 @@ async fn list_responses(
     State(state): State<AppState>,
     user: CurrentUser,
     Path(event_id): Path<EventId>,
-) -> ApiResult<Json<ResponseList>> {
-    let responses = responses::list_responses(&state, user.id, event_id).await?;
-    Ok(Json(ResponseList { responses }))
+) -> ApiResult<impl IntoResponse> {
+    let json = serialize_response_list(&state, user.id, event_id).await?;
+    Ok(([(header::CONTENT_TYPE, "application/json")], json))
 }
 
 /// Record an answer handed in on paper

@@ -1,3 +1,5 @@
+use podeir_server::events::erase_deleted_events;
+
 use crate::support::TestApp;
 use crate::support::trip::Trip;
 
@@ -46,6 +48,7 @@ async fn deleting_the_account_removes_its_events_and_its_cookie() {
         .await;
     response.assert_redirect("/account/deleted");
     assert!(response.get_cookie("podeir_session").contains("Max-Age=0"));
+    erase_deleted_events(&trip.app.state).await.unwrap();
     assert_eq!(trip.app.count_rows("events").await, 0);
 }
 

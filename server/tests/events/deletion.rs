@@ -1,13 +1,16 @@
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use podeir_server::database::Housekeeping;
+use podeir_server::events::erase_deleted_events;
 use podeir_server::jobs::run_maintenance;
 use podeir_server::media::erase_expired_media;
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestUser, build_invitation_jpeg, build_signature_png};
+use crate::support::{
+    TestApp, TestUser, build_event_path, build_invitation_jpeg, build_signature_png,
+};
 use crate::{
     get_media, get_public_event, start_with_open_event, start_with_organizer, upload_invitation,
 };
@@ -25,9 +28,20 @@ async fn start_with_signed_event() -> (TestApp, TestUser, Value) {
     (app, organizer, event)
 }
 
+async fn delete_organizer_account(app: &TestApp, organizer: &TestUser) {
+    let confirmation = json!({"confirmationEmail": "helena@escola.example"});
+    app.delete("/me")
+        .bearer(&organizer.token)
+        .json(&confirmation)
+        .send()
+        .await
+        .assert_status(204);
+}
+
 /// Erases and checkpoints as the job does, then searches the database's files for the
 /// participant's name, in any case, and for the signature.
 async fn has_traces_after_erasure(app: &TestApp) -> bool {
+    erase_deleted_events(&app.state).await.unwrap();
     erase_expired_media(&app.state).await.unwrap();
     app.state
         .database
@@ -81,6 +95,72 @@ async fn the_media_of_a_deleted_event_are_unreachable_at_once() {
 }
 
 #[tokio::test]
+async fn every_read_of_a_deleted_event_is_not_found_before_its_erasure() {
+    let (app, organizer, event) = start_with_signed_event().await;
+
+    app.delete_event(&organizer, &event)
+        .await
+        .assert_status(204);
+
+    for suffix in [
+        "",
+        "/responses",
+        "/responses.csv",
+        "/participants",
+        "/roster",
+        "/signed-forms",
+        "/terms-versions",
+    ] {
+        let request = app.get(&build_event_path(&event, suffix));
+        let reply = request.bearer(&organizer.token).send().await;
+        reply.assert_error(404, "not_found");
+    }
+}
+
+#[tokio::test]
+async fn a_response_to_a_deleted_event_cannot_be_voided() {
+    let (app, organizer, event) = start_with_signed_event().await;
+    let response = &app.list_responses(&organizer, &event).await[0];
+
+    app.delete_event(&organizer, &event)
+        .await
+        .assert_status(204);
+
+    app.void_response(&organizer, response, "A pedido")
+        .await
+        .assert_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn a_new_event_with_the_id_of_a_deleted_one_has_none_of_its_responses() {
+    let (app, organizer, event) = start_with_signed_event().await;
+    app.delete_event(&organizer, &event)
+        .await
+        .assert_status(204);
+
+    let draft = app
+        .create_draft(&organizer, json!({"id": event["id"]}))
+        .await;
+
+    assert_eq!(
+        app.reload_event(&organizer, &draft).await["responseCount"],
+        0
+    );
+    assert_eq!(app.list_responses(&organizer, &draft).await, [""; 0]);
+}
+
+#[tokio::test]
+async fn the_link_and_invitation_of_a_deleted_account_are_unreachable_at_once() {
+    let (app, organizer, event) = start_with_signed_event().await;
+
+    delete_organizer_account(&app, &organizer).await;
+
+    get_public_event(&app, &event).await.assert_status(404);
+    let invitation = get_media(&app, &event["inviteImageKey"]);
+    invitation.send().await.assert_status(404);
+}
+
+#[tokio::test]
 async fn a_deleted_event_leaves_no_trace_in_the_database_files() {
     let (app, organizer, event) = start_with_signed_event().await;
     assert!(has_traces_after_erasure(&app).await);
@@ -112,14 +192,8 @@ async fn deleting_an_account_deletes_its_events_responses_and_uploads() {
     let (app, organizer, _) = start_with_signed_event().await;
     upload_invitation(&app, &organizer).await;
 
-    let confirmation = json!({"confirmationEmail": "helena@escola.example"});
-    app.delete("/me")
-        .bearer(&organizer.token)
-        .json(&confirmation)
-        .send()
-        .await
-        .assert_status(204);
-    erase_expired_media(&app.state).await.unwrap();
+    delete_organizer_account(&app, &organizer).await;
+    run_maintenance(app.state.clone()).await.unwrap();
 
     for table in [
         "events",
@@ -213,6 +287,20 @@ async fn compaction_removes_traces_from_pages_shared_with_other_events() {
     run_maintenance(app.state.clone()).await.unwrap();
 
     assert!(!has_traces_after_erasure(&app).await);
+}
+
+#[tokio::test]
+async fn erasure_takes_every_deleted_event_and_no_response_of_another() {
+    let (app, organizer, kept_event) = start_with_open_event().await;
+    let events = join_all((0..3).map(|_| app.publish_event(&organizer, json!({})))).await;
+    insert_interleaved_responses(&app, &events, &kept_event).await;
+    let kept_count = app.reload_event(&organizer, &kept_event).await["responseCount"].take();
+    for event in &events {
+        app.delete_event(&organizer, event).await.assert_status(204);
+    }
+
+    assert_eq!(erase_deleted_events(&app.state).await.unwrap(), 3);
+    assert_eq!(app.count_rows("responses").await, kept_count);
 }
 
 #[tokio::test]

@@ -1,6 +1,7 @@
 //! Submissions sent at the same time as a change to their event.
 
 use futures_util::future::join_all;
+use podeir_server::events::erase_deleted_events;
 use podeir_server::extractors::ClientAddress;
 use podeir_server::media::{UploadTarget, store_upload};
 use serde_json::{Value, json};
@@ -82,6 +83,7 @@ async fn a_deletion_leaves_no_response_behind() {
     let (app, organizer, event) = start_with_open_event().await;
 
     submit_during(&app, &event, app.delete_event(&organizer, &event), 404).await;
+    erase_deleted_events(&app.state).await.unwrap();
 
     assert_eq!(app.count_rows("responses").await, 0);
 }
@@ -93,6 +95,7 @@ async fn an_upload_that_outlasts_its_event_is_not_found() {
     app.delete_event(&organizer, &event)
         .await
         .assert_status(204);
+    erase_deleted_events(&app.state).await.unwrap();
 
     let address = ClientAddress("192.0.2.1".parse().unwrap());
     let result = store_upload(&app.state, target, address, build_signature_png()).await;

@@ -1,3 +1,4 @@
+use podeir_server::events::erase_deleted_events;
 use serde_json::{Value, json};
 
 use crate::support::get_string;
@@ -156,6 +157,8 @@ async fn deleting_the_event_deletes_its_roster_links_and_selections() {
         .send()
         .await
         .assert_status(204);
+    erase_deleted_events(&trip.app.state).await.unwrap();
+
     for table in ["roster_entries", "roster_links", "response_selections"] {
         assert_eq!(trip.app.count_rows(table).await, 0, "{table}");
     }

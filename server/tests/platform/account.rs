@@ -1,3 +1,4 @@
+use podeir_server::events::erase_deleted_events;
 use serde_json::json;
 
 use crate::sign_in::EMAIL;
@@ -94,6 +95,7 @@ async fn deletion_removes_the_accounts_events_and_no_others() {
 
     let path = format!("/public/events/{}", get_string(&deleted_event, "code"));
     app.get(&path).send().await.assert_error(404, "not_found");
+    erase_deleted_events(&app.state).await.unwrap();
     assert_eq!(app.count_rows("responses").await, 1);
     assert_eq!(app.list_responses(&ana, &kept_event).await.len(), 1);
 }

@@ -79,12 +79,12 @@ impl From<EventRow> for EventRecord {
     }
 }
 
-/// Selects an `EventRow` for each event that satisfies `$condition`.
+/// Selects an `EventRow` for each event that satisfies `$condition` and is not deleted.
 macro_rules! select_events {
     ($condition:tt, $($argument:expr),+) => {
         sqlx::query_as!(
             EventRow,
-            r#"SELECT id AS "id: _", owner_id AS "owner_id: _", status AS "status: _",
+            r#"SELECT id AS "id: _", owner_id AS "owner_id!: _", status AS "status: _",
                 code AS "code: _", revision AS "revision: _", terms_version AS "terms_version: _",
                 response_count AS "response_count: _", authorized_count AS "authorized_count: _",
                 participant_count AS "participant_count: _",
@@ -97,7 +97,7 @@ macro_rules! select_events {
                 questions AS "questions: _", created_at AS "created_at: _",
                 updated_at AS "updated_at: _",
                 (SELECT display_name FROM users WHERE id = events.owner_id) AS "organizer_name!: _"
-            FROM events WHERE "# + $condition,
+            FROM events WHERE owner_id IS NOT NULL AND "# + $condition,
             $($argument),+
         )
     };
@@ -203,21 +203,4 @@ pub async fn save_event(
     .execute(connection)
     .await?;
     Ok(())
-}
-
-/// Returns whether the event existed. Its terms and responses go with it, and its media become
-/// unreachable.
-pub async fn delete_owned_event(
-    connection: &mut SqliteConnection,
-    owner_id: UserId,
-    event_id: EventId,
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
-        "DELETE FROM events WHERE id = ? AND owner_id = ?",
-        event_id,
-        owner_id
-    )
-    .execute(connection)
-    .await?;
-    Ok(result.rows_affected() > 0)
 }
