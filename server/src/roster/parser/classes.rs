@@ -2,25 +2,23 @@
 
 use std::collections::HashMap;
 
+use super::titles::is_field_label;
 use crate::text::{normalize_class, normalize_text};
 
 /// Words that teachers add or omit freely: "Turma 5º ano B" is "5B".
 const LABEL_WORDS: [&str; 8] = [
     "turma", "classe", "sala", "ano", "serie", "class", "grade", "year",
 ];
-/// Words that may follow the grade number: "1º EM", "5º B manhã".
-const QUALIFIER_WORDS: [&str; 11] = [
-    "em",
-    "ef",
-    "ensino",
-    "medio",
-    "fundamental",
-    "periodo",
+/// Words that may follow the grade number, as shifts do: "1º EM".
+const LEVEL_WORDS: [&str; 6] = ["em", "ef", "ensino", "medio", "fundamental", "periodo"];
+const SHIFT_WORDS: [&str; 7] = [
     "manha",
     "tarde",
     "noite",
     "matutino",
     "vespertino",
+    "integral",
+    "anual",
 ];
 /// First words of class names that need no grade number: "Jardim II".
 const PRESCHOOL_WORDS: [&str; 6] = ["bercario", "maternal", "jardim", "pre", "infantil", "grupo"];
@@ -51,12 +49,16 @@ impl<'a> ClassCatalog<'a> {
         }
     }
 
-    /// Returns the event's spelling of the class in `text`.
+    /// Returns the event's spelling of the class in `text`, which may add a shift to it.
     pub fn find_event_class(&self, text: &str) -> Option<&'a str> {
-        self.by_key
-            .get(&normalize_class(text))
-            .copied()
-            .or_else(|| *self.by_abbreviation.get(&abbreviate_class(text).concat())?)
+        if let Some(class_name) = self.by_key.get(&normalize_class(text)) {
+            return Some(class_name);
+        }
+        let mut words = abbreviate_class(text);
+        if !self.by_abbreviation.contains_key(&words.concat()) {
+            words.retain(|word| !SHIFT_WORDS.contains(&word.as_str()));
+        }
+        *self.by_abbreviation.get(&words.concat())?
     }
 
     /// A bare number is never a class here, because it may be a roll number.
@@ -70,7 +72,7 @@ impl<'a> ClassCatalog<'a> {
 fn abbreviate_class(text: &str) -> Vec<String> {
     let normalized = normalize_text(text);
     let words: Vec<&str> = normalized
-        .split(|c: char| !c.is_alphanumeric())
+        .split(|character: char| !character.is_alphanumeric())
         .filter(|word| !word.is_empty())
         .collect();
     let mut abbreviation = Vec::new();
@@ -104,12 +106,26 @@ fn has_class_form(text: &str) -> bool {
     let is_section = |word: &String| {
         word.chars().count() == 1
             || matches!(word.as_str(), "ii" | "iii" | "iv")
-            || QUALIFIER_WORDS.contains(&word.as_str())
+            || LEVEL_WORDS.contains(&word.as_str())
+            || SHIFT_WORDS.contains(&word.as_str())
     };
-    let is_grade = first_word.len() <= 2 && first_word.parse::<u8>().is_ok();
+    let is_room = other_words.is_empty() && normalize_text(text).starts_with("sala ");
+    // "8h" is a time, and "8H" a class.
+    let is_time = text
+        .split(' ')
+        .any(|word| split_leading_number(word).1 == "h");
+    let is_grade =
+        first_word.len() <= 2 && first_word.parse::<u8>().is_ok() && !is_room && !is_time;
     // "Jardim" alone is also a surname.
     let is_preschool = PRESCHOOL_WORDS.contains(&first_word.as_str())
         && (first_word != "jardim" || !other_words.is_empty());
-    let is_labelled = normalize_text(text).starts_with("turma ") && abbreviation.len() <= 3;
-    is_labelled || ((is_grade || is_preschool) && other_words.iter().all(is_section))
+    let is_labelled = normalize_text(text).starts_with("turma ");
+    // "Turma da Mônica", but not "Turma 5B Ana" or "Turma Azul - Ana Souza".
+    let is_proper_name = abbreviation.len() <= 3
+        && first_word.chars().count() > 1
+        && first_word.starts_with(char::is_alphabetic)
+        && !text.contains(" - ")
+        && !abbreviation.iter().any(|word| is_field_label(word));
+    (is_labelled && is_proper_name)
+        || ((is_labelled || is_grade || is_preschool) && other_words.iter().all(is_section))
 }

@@ -1,4 +1,4 @@
-//! Recognizes column headers and title lines.
+//! Recognizes column headers.
 
 use super::rows::Row;
 use crate::text::normalize_text;
@@ -50,12 +50,6 @@ const GRADE_HEADERS: [&str; 7] = [
     "grade",
     "year",
 ];
-/// Words that no name contains, separated by spaces.
-const TITLE_WORDS: &str = "lista listagem relacao relatorio chamada escola colegio emef emei \
-    secretaria prefeitura passeio excursao alunos alunas list roster report school students";
-/// Words that no name starts with, separated by spaces.
-const TITLE_FIRST_WORDS: &str = "diario instituto professor professora prof profa meninos meninas \
-    ano turno data total pagina emitido exportado gerado teacher class page exported generated";
 
 /// The column indexes that a header row declares.
 pub struct Header {
@@ -66,11 +60,7 @@ pub struct Header {
 }
 
 pub fn parse_header(row: &Row) -> Option<Header> {
-    let labels: Vec<String> = row
-        .cells
-        .iter()
-        .map(|cell| normalize_text(&cell.replace(['_', '/', '(', ')', '*'], " ")))
-        .collect();
+    let labels: Vec<String> = row.cells.iter().map(|cell| normalize_label(cell)).collect();
     let find_column = |is_match: fn(&str) -> bool| labels.iter().position(|label| is_match(label));
     Some(Header {
         name_column: find_column(is_name_label)?,
@@ -83,7 +73,12 @@ pub fn parse_header(row: &Row) -> Option<Header> {
     })
 }
 
-fn is_name_label(label: &str) -> bool {
+pub fn normalize_label(text: &str) -> String {
+    normalize_text(&text.replace(['_', '/', '(', ')', '*'], " "))
+}
+
+/// Whether the normalized `label` introduces a child's name, as "nome do aluno" does.
+pub fn is_name_label(label: &str) -> bool {
     let is_in = |words: &[&str], word: &str| {
         words.contains(&word)
             || word
@@ -101,25 +96,6 @@ fn is_identifier_label(label: &str) -> bool {
     label
         .split(' ')
         .any(|word| matches!(word, "codigo" | "cod" | "id" | "n" | "numero" | "number"))
-}
-
-/// Whether `text` describes the list, as "Lista de chamada" and "Professora: Helena" do.
-pub fn is_title(text: &str) -> bool {
-    let normalized = normalize_text(text);
-    let words: Vec<&str> = normalized
-        .split(|character: char| !character.is_alphanumeric())
-        .filter(|word| !word.is_empty())
-        .collect();
-    let starts_with_label = text
-        .split(' ')
-        .next()
-        .is_some_and(|word| word.ends_with(':'));
-    let is_listed = |list: &str, word: &&str| list.split(' ').any(|item| item == *word);
-    starts_with_label
-        || words
-            .first()
-            .is_some_and(|word| is_listed(TITLE_FIRST_WORDS, word))
-        || words.iter().any(|word| is_listed(TITLE_WORDS, word))
 }
 
 /// Whether `row` is a spreadsheet's delimiter hint, a code fence, or a header whose name column

@@ -1,13 +1,14 @@
 //! Decides what one row of a pasted roster means.
 
-use std::collections::HashSet;
-
 use super::classes::ClassCatalog;
-use super::header::{Header, is_table_markup, is_title, parse_header};
-use super::name_cell::{
-    NameCell, find_trailing_class, is_list_marker, parse_name_cell, trim_class,
-};
+use super::header::{Header, is_table_markup, parse_header};
+use super::name_cell::{NameCell, find_title_class, is_list_marker, parse_name_cell, trim_class};
 use super::rows::{Row, is_number};
+use super::structure::Structure;
+use super::titles::{is_field_label, is_title};
+
+/// The rows above a header are titles when there are at most this many.
+const MAX_TITLE_ROW_COUNT: usize = 8;
 
 pub enum Line {
     Header(Header),
@@ -20,70 +21,88 @@ pub enum Line {
 }
 
 pub struct LineReader<'a> {
+    rows: &'a [Row],
     classes: &'a ClassCatalog<'a>,
-    /// Columns with a number that is not one of the event's classes, such as roll numbers.
-    numbering_columns: HashSet<usize>,
-    /// Columns in which consecutive rows say "Aluno": a role, not a header.
-    role_columns: HashSet<usize>,
+    structure: Structure,
+    title_row_count: usize,
 }
 
 impl<'a> LineReader<'a> {
-    pub fn new(rows: &[Row], classes: &'a ClassCatalog<'a>) -> Self {
-        let numbering_columns = rows
-            .iter()
-            .flat_map(|row| row.cells.iter().enumerate())
-            .filter(|(_, cell)| is_number(cell) && classes.find_event_class(cell).is_none())
-            .map(|(column, _)| column)
-            .collect();
-        let role_columns = rows
-            .windows(2)
-            .filter(|pair| pair[0].text != pair[1].text)
-            .filter_map(|pair| {
-                let column = parse_header(&pair[0])?.name_column;
-                (pair[0].get_cell(Some(column)) == pair[1].get_cell(Some(column))).then_some(column)
-            })
-            .collect();
-        Self {
+    pub fn new(rows: &'a [Row], classes: &'a ClassCatalog<'a>) -> Self {
+        let mut reader = Self {
+            rows,
             classes,
-            numbering_columns,
-            role_columns,
+            structure: Structure::new(rows, classes),
+            title_row_count: 0,
+        };
+        reader.title_row_count = reader.count_title_rows();
+        reader
+    }
+
+    /// The rows above the first header are titles, unless several of them are full names.
+    fn count_title_rows(&self) -> usize {
+        let mut first_rows = self.rows.iter().take(MAX_TITLE_ROW_COUNT + 1);
+        let header_index = first_rows
+            .position(|row| self.read_header(row).is_some())
+            .unwrap_or(0);
+        let name_count = (0..header_index)
+            .map(|index| self.read_line(index, None))
+            .filter(|line| matches!(line, Line::Entry(entry) if entry.has_surname()))
+            .count();
+        if name_count > 1 { 0 } else { header_index }
+    }
+
+    /// A row in a run of roll numbers is a child whatever its words, so that no word list drops it.
+    pub fn read_line(&self, row_index: usize, header: Option<&Header>) -> Line {
+        let row = &self.rows[row_index];
+        let is_numbered = self.structure.numbered_rows.contains(&row_index);
+        if row_index < self.title_row_count && !is_numbered {
+            return self.read_title(row);
         }
-    }
-
-    pub fn read_header(&self, row: &Row) -> Option<Header> {
-        parse_header(row).filter(|header| !self.role_columns.contains(&header.name_column))
-    }
-
-    pub fn read_line(&self, row: &Row, header: Option<&Header>) -> Line {
         if let Some(header) = self.read_header(row) {
             return Line::Header(header);
         }
-        let text = row.iter_filled_cells().collect::<Vec<_>>().join(" ");
-        if self.classes.is_class(&text) || self.classes.find_event_class(&text).is_some() {
+        let cells: Vec<&str> = row.iter_filled_cells().collect();
+        let text = cells.join(" ");
+        if self.classes.is_class(&cells.join(" - "))
+            || self.classes.find_event_class(&text).is_some()
+        {
             return Line::Title {
                 class_name: Some(trim_class(&text).to_owned()),
             };
         }
-        if is_table_markup(row) {
+        if is_table_markup(row) || cells.first().is_some_and(|cell| is_field_label(cell)) {
             return self.read_title(row);
         }
         let entry = match header {
             Some(header) => self.read_declared_columns(row, header),
-            None => self.infer_columns(row),
+            None => self.infer_columns(row, is_numbered),
         };
+        let ends_with_colon = text.ends_with(':') && !self.structure.has_answer_prompts;
+        // "Turma 5B Azul" names a class, and "Turma 5B Ana Souza" a child.
+        let is_class_name = text.to_lowercase().starts_with("turma")
+            && entry.as_ref().is_some_and(|entry| !entry.has_surname());
+        let is_heading = cells.len() == 1 && (ends_with_colon || is_class_name);
         match entry {
-            Some(entry) if !is_title(&entry.name) && !text.ends_with(':') => Line::Entry(entry),
+            Some(entry) if is_numbered || !(is_heading || is_title(&entry.name)) => {
+                Line::Entry(entry)
+            }
             None if !is_title(&text) => Line::Invalid,
             _ => self.read_title(row),
         }
     }
 
-    pub fn read_title(&self, row: &Row) -> Line {
+    fn read_header(&self, row: &Row) -> Option<Header> {
+        parse_header(row)
+            .filter(|header| !self.structure.role_columns.contains(&header.name_column))
+    }
+
+    fn read_title(&self, row: &Row) -> Line {
         let class_name = row.iter_filled_cells().find_map(|cell| {
             if self.classes.is_class(cell) {
                 Some(trim_class(cell).to_owned())
             } else {
-                find_trailing_class(cell, self.classes)
+                find_title_class(cell, self.classes)
             }
         });
         Line::Title { class_name }
@@ -121,15 +140,20 @@ impl<'a> LineReader<'a> {
     }
 
     /// Without a header, the name is the first cell with a surname, or else the first with letters.
-    fn infer_columns(&self, row: &Row) -> Option<NameCell> {
+    /// The cells after a title belong to that title.
+    fn infer_columns(&self, row: &Row, is_numbered: bool) -> Option<NameCell> {
         let class_column = self.find_class_cell(row);
+        let Structure {
+            role_columns,
+            title_columns,
+            ..
+        } = &self.structure;
         let mut names: Vec<NameCell> = row
             .cells
             .iter()
             .enumerate()
-            .filter(|(column, _)| {
-                Some(*column) != class_column && !self.role_columns.contains(column)
-            })
+            .filter(|(column, _)| Some(*column) != class_column && !role_columns.contains(column))
+            .filter(|(column, cell)| !(title_columns.contains(column) && is_title(cell)))
             .filter(|(_, cell)| !self.classes.is_class(cell))
             .filter_map(|(_, cell)| {
                 parse_name_cell(&reorder_inverted_name(cell, self.classes), self.classes)
@@ -137,21 +161,26 @@ impl<'a> LineReader<'a> {
             .collect();
         let mut entry = match names.as_mut_slice() {
             [] => return None,
+            [first, ..] if !is_numbered && is_title(&first.name) => names.swap_remove(0),
             [first, second]
                 if !first.has_surname()
                     && row
                         .text
                         .contains(&format!("{}, {}", first.name, second.name)) =>
             {
+                let name = format!("{} {}", second.name, first.name);
                 NameCell {
-                    name: format!("{} {}", second.name, first.name),
-                    class_name: second.class_name.take(),
+                    name,
+                    ..names.swap_remove(1)
                 }
             }
-            [first, second] if !first.has_surname() && !second.has_surname() => NameCell {
-                name: format!("{} {}", first.name, second.name),
-                class_name: second.class_name.take(),
-            },
+            [first, second] if !first.has_surname() && !second.has_surname() => {
+                let name = format!("{} {}", first.name, second.name);
+                NameCell {
+                    name,
+                    ..names.swap_remove(1)
+                }
+            }
             _ => names.swap_remove(names.iter().position(NameCell::has_surname).unwrap_or(0)),
         };
         if let Some(column) = class_column {
@@ -162,7 +191,7 @@ impl<'a> LineReader<'a> {
 
     fn find_class_cell(&self, row: &Row) -> Option<usize> {
         let is_numeric_class = |(column, cell): (usize, &String)| {
-            is_number(cell) && !self.numbering_columns.contains(&column)
+            is_number(cell) && !self.structure.numbering_columns.contains(&column)
         };
         let is_ordinal_marker = |column: usize, cell: &str| {
             column == 0 && is_list_marker(cell) && self.classes.find_event_class(cell).is_none()

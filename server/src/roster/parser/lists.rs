@@ -1,9 +1,10 @@
 //! Gives each name its own row where a line lists several children rather than one child's columns.
 
 use super::classes::ClassCatalog;
-use super::header::{is_title, parse_header};
-use super::name_cell::{NameCell, parse_name_cell};
+use super::header::parse_header;
+use super::name_cell::{NameCell, find_title_class, parse_name_cell};
 use super::rows::{Row, is_number};
+use super::titles::{is_group_label, is_title};
 
 #[derive(Clone, Copy, PartialEq)]
 enum Layout {
@@ -14,7 +15,7 @@ enum Layout {
 }
 
 /// A second name on a line may be a guardian's, so a line is split only on further evidence: it
-/// is the only line, it follows a class label, or the whole text is prose or numbered in columns.
+/// is the only line, it follows a label, or the whole text is prose or numbered in columns.
 pub fn split_lists(rows: Vec<Row>, classes: &ClassCatalog) -> Vec<Row> {
     if rows.iter().any(|row| parse_header(row).is_some()) {
         return rows;
@@ -82,7 +83,8 @@ fn parse_names(cells: &[&str], classes: &ClassCatalog) -> Option<Vec<NameCell>> 
     cells
         .iter()
         .map(|cell| {
-            parse_name_cell(cell, classes).filter(|_| !classes.is_class(cell) && !is_title(cell))
+            parse_name_cell(cell, classes)
+                .filter(|entry| !classes.is_class(cell) && !is_title(&entry.name))
         })
         .collect()
 }
@@ -109,14 +111,18 @@ fn is_prose_list(row: &Row, classes: &ClassCatalog) -> bool {
 }
 
 /// Turns "5B: Ana Souza, Bruno Lima" into the class, which reads as a heading, and each name.
+/// Of "Meninas: Ana, Eva" only the names remain.
 fn split_labelled_list<'a>(row: &'a Row, classes: &ClassCatalog) -> Option<Vec<&'a str>> {
     let (label, list) = row.text.split_once(':')?;
     let cells = list.split([',', ';']).map(str::trim);
     let mut items = list_items(cells.filter(|cell| !cell.is_empty()));
-    if !classes.is_class(label) || parse_names(&items, classes)?.is_empty() {
+    let is_class = classes.is_class(label);
+    if !(is_class || is_group_label(label)) || parse_names(&items, classes)?.is_empty() {
         return None;
     }
-    items.insert(0, label);
+    if is_class || find_title_class(label, classes).is_some() {
+        items.insert(0, label);
+    }
     Some(items)
 }
 
@@ -126,7 +132,7 @@ fn has_numbered_columns(rows: &[Row]) -> bool {
         .iter()
         .flat_map(Row::iter_filled_cells)
         .filter_map(|cell| {
-            cell.split(|c: char| !c.is_ascii_digit())
+            cell.split(|character: char| !character.is_ascii_digit())
                 .next()?
                 .parse()
                 .ok()

@@ -1,15 +1,19 @@
 //! Reads a class list pasted from a document, a chat message or a spreadsheet.
 
+mod chat;
 mod classes;
 mod header;
 mod line;
 mod lists;
 mod name_cell;
+mod remarks;
 mod rows;
+mod structure;
 #[cfg(test)]
 mod tests;
+mod titles;
 
-use std::collections::{HashMap, HashSet};
+use std::collections::HashMap;
 
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -22,8 +26,6 @@ use self::rows::{Row, split_rows};
 use super::{CLASS_LENGTH, MAX_ENTRY_COUNT, NAME_LENGTH};
 use crate::text::{normalize_class, normalize_text};
 
-/// The rows above a header are titles when there are at most this many.
-const MAX_TITLE_ROW_COUNT: usize = 8;
 /// Leaves room for headings and repeated names around a full roster.
 const MAX_ROW_COUNT: usize = 2 * MAX_ENTRY_COUNT;
 
@@ -70,22 +72,12 @@ pub fn parse_roster(text: &str, event_classes: &[String]) -> Result<RosterPrevie
     let rows = split_lists(limit_row_count(split_rows(text))?, &classes);
     let rows = limit_row_count(rows)?;
     let reader = LineReader::new(&rows, &classes);
-    let title_row_count = rows
-        .iter()
-        .take(MAX_TITLE_ROW_COUNT + 1)
-        .position(|row| reader.read_header(row).is_some())
-        .unwrap_or(0);
 
     let mut builder = PreviewBuilder::default();
     let mut header = None;
     let mut heading_class = None;
     for (index, row) in rows.iter().enumerate() {
-        let line = if index < title_row_count {
-            reader.read_title(row)
-        } else {
-            reader.read_line(row, header.as_ref())
-        };
-        match line {
+        match reader.read_line(index, header.as_ref()) {
             Line::Header(columns) => {
                 header = Some(columns);
                 builder.skip_row(row, SkipReason::Header);
@@ -120,7 +112,8 @@ fn limit_row_count(rows: Vec<Row>) -> Result<Vec<Row>, RosterTooLong> {
 #[derive(Default)]
 struct PreviewBuilder {
     preview: RosterPreview,
-    entry_keys: HashSet<(String, Option<String>)>,
+    /// The remark of each entry, by its normalized name and its class.
+    entry_remarks: HashMap<(String, Option<String>), String>,
     /// The first spelling of each unknown class, by its normalized form.
     unknown_class_spellings: HashMap<String, String>,
 }
@@ -145,16 +138,26 @@ impl PreviewBuilder {
             return self.skip_row(row, SkipReason::Invalid);
         }
         let class_name = entry.class_name.map(|name| self.spell_class(name, classes));
-        if !self
-            .entry_keys
-            .insert((normalize_text(&entry.name), class_name.clone()))
-        {
-            return self.skip_row(row, SkipReason::Duplicate);
+        let key = (normalize_text(&entry.name), class_name.clone());
+        match self.entry_remarks.get(&key) {
+            None => {
+                self.entry_remarks.insert(key, entry.remark);
+                self.preview.entries.push(PreviewEntry {
+                    participant_name: entry.name,
+                    class_name,
+                });
+            }
+            // Another remark may be all that tells two children apart.
+            Some(remark) if !entry.remark.is_empty() && *remark != entry.remark => {
+                let namesake = NameCell {
+                    name: format!("{} ({})", entry.name, entry.remark),
+                    class_name,
+                    remark: String::new(),
+                };
+                self.add_entry(row, namesake, classes);
+            }
+            Some(_) => self.skip_row(row, SkipReason::Duplicate),
         }
-        self.preview.entries.push(PreviewEntry {
-            participant_name: entry.name,
-            class_name,
-        });
     }
 
     fn spell_class(&mut self, class_name: String, classes: &ClassCatalog) -> String {

@@ -1,5 +1,6 @@
 //! Splits pasted text into rows of cells.
 
+use super::chat::strip_message_prefix;
 use crate::text::clean_line;
 
 /// In ascending priority: the last one wins a tie.
@@ -36,6 +37,8 @@ pub fn split_rows(text: &str) -> Vec<Row> {
         .trim_start_matches('\u{feff}')
         .replace("\r\n", "\n")
         .replace(['\r', '\u{2028}', '\u{2029}'], "\n");
+    let lines: Vec<&str> = text.split('\n').map(strip_message_prefix).collect();
+    let text = lines.join("\n");
     let text = unquote_single_cell(&text);
     let mut reader = csv::ReaderBuilder::new()
         .has_headers(false)

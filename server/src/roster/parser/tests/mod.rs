@@ -1,3 +1,6 @@
+mod remarks;
+mod titles;
+
 use super::SkipReason::{Duplicate, Header, Invalid};
 use super::*;
 
@@ -90,6 +93,14 @@ fn reads_a_class_column_in_either_order_with_any_delimiter() {
             &TWO_NAMES_WITH_CLASSES,
         );
     }
+}
+
+#[test]
+fn a_roll_number_is_no_part_of_the_class_after_it() {
+    assert_entries(
+        "1 - 4A - Ana Souza\n2. 5B João Lima",
+        &TWO_NAMES_WITH_CLASSES,
+    );
 }
 
 #[test]
