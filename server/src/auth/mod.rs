@@ -4,6 +4,7 @@ mod current_user;
 mod email_address;
 mod expiry;
 mod keys;
+pub(crate) mod next_path;
 pub mod oauth;
 mod routes;
 pub mod sessions;

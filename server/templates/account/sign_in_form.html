@@ -9,5 +9,5 @@
   <button class="button">{{ page.translate("account.sign_in.submit") }}</button>
 </form>
 {%- for (id, name) in form.providers %}
-<a class="button button-secondary" href="/auth/oauth/{{ id }}/start">{{ page.translate_with("account.sign_in.provider", "name", name) }}</a>
+<a class="button button-secondary" href="{{ form.build_provider_url(id) }}">{{ page.translate_with("account.sign_in.provider", "name", name) }}</a>
 {%- endfor %}

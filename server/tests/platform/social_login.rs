@@ -69,6 +69,16 @@ async fn get_logged_in_user(app: &TestApp, consent: &str) -> Value {
         .json()
 }
 
+/// Returns the reply to the callback of a login that a page starts at `start_path`.
+async fn log_in_from_page(app: &TestApp, start_path: &str, consent: &str) -> TestResponse {
+    let start = app.get(start_path).send().await;
+    let request = app.get(&give_consent(&start, consent).await);
+    request
+        .header("cookie", get_cookie_pair(&start))
+        .send()
+        .await
+}
+
 fn get_cookie_pair(response: &TestResponse) -> &str {
     response.header("set-cookie").split(';').next().unwrap()
 }
@@ -248,14 +258,8 @@ async fn a_challenge_that_is_no_sha256_hash_is_refused() {
 #[tokio::test]
 async fn a_login_from_a_page_ends_with_the_session_cookie() {
     let app = start_with_provider().await;
-    let start = app.get(PAGE_START_PATH).send().await;
-    let callback_path = give_consent(&start, ALLOW).await;
 
-    let response = app
-        .get(&callback_path)
-        .header("cookie", get_cookie_pair(&start))
-        .send()
-        .await;
+    let response = log_in_from_page(&app, PAGE_START_PATH, ALLOW).await;
 
     assert_eq!(response.header("location"), "/account");
     let token = get_cookie_pair(&response)
@@ -274,4 +278,47 @@ async fn a_login_from_a_page_cannot_finish_in_another_browser() {
         "/account/sign-in?error=failed"
     );
     assert_eq!(app.count_rows("sessions").await, 0);
+}
+
+#[tokio::test]
+async fn a_login_from_a_page_returns_to_the_requested_page() {
+    let app = start_with_provider().await;
+    let start_path = format!("{PAGE_START_PATH}?next=/account/delete");
+    app.get("/account/sign-in?next=/account/delete")
+        .send()
+        .await
+        .assert_contains(&[&format!("href=\"{start_path}\"")]);
+
+    let response = log_in_from_page(&app, &start_path, ALLOW).await;
+
+    assert_eq!(response.header("location"), "/account/delete");
+}
+
+#[tokio::test]
+async fn a_denied_login_from_a_page_keeps_the_requested_page() {
+    let app = start_with_provider().await;
+    let start_path = format!("{PAGE_START_PATH}?next=/account/delete");
+
+    let response = log_in_from_page(&app, &start_path, "decision=deny").await;
+
+    assert_eq!(
+        response.header("location"),
+        "/account/sign-in?error=denied&next=/account/delete"
+    );
+}
+
+#[tokio::test]
+async fn a_login_from_a_page_never_leaves_the_accounts_pages() {
+    let app = start_with_provider().await;
+    for next_path in [
+        "https://other.test/account/",
+        "//other.test",
+        "/account/../e",
+    ] {
+        let start_path = format!("{PAGE_START_PATH}?next={next_path}");
+
+        let response = log_in_from_page(&app, &start_path, ALLOW).await;
+
+        assert_eq!(response.header("location"), "/account");
+    }
 }

@@ -19,15 +19,24 @@ pub struct LoginState {
     nonce: String,
     /// The app's challenge; `None` for a login started by a page.
     pub code_challenge: Option<String>,
+    /// Where a login started by a page leads. Empty for the default page.
+    #[serde(default)]
+    pub next_path: String,
     exp: i64,
 }
 
 impl LoginState {
-    pub fn new(state: &AppState, provider: &Provider, code_challenge: Option<String>) -> Self {
+    pub fn new(
+        state: &AppState,
+        provider: &Provider,
+        code_challenge: Option<String>,
+        next_path: String,
+    ) -> Self {
         Self {
             provider_id: provider.id.clone(),
             nonce: generate_secret(),
             code_challenge,
+            next_path,
             exp: (state.clock.now() + LOGIN_LIFETIME).timestamp(),
         }
     }

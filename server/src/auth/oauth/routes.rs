@@ -8,13 +8,11 @@ use utoipa_axum::routes;
 
 use super::login_state::{LoginState, get_nonce_cookie};
 use super::{LoginError, Provider, exchange_codes, identities};
+use crate::auth::next_path::{SIGN_IN_PATH, append_next_path, resolve_next_path};
 use crate::auth::{Session, UserId, build_session_cookie, sessions, users};
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::extractors::{ClientAddress, Json, Path, Query};
 use crate::state::AppState;
-
-const ACCOUNT_PAGE_PATH: &str = "/account";
-const SIGN_IN_PAGE_PATH: &str = "/account/sign-in";
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -60,6 +58,9 @@ async fn list_providers(State(state): State<AppState>) -> Json<ProviderList> {
 struct StartParameters {
     /// Unpadded base64url SHA-256 of the app's verifier. The server's own pages omit it.
     code_challenge: Option<String>,
+    /// The page under `/account/` at which a login without `codeChallenge` ends. Any other value
+    /// gives `/account`.
+    next: Option<String>,
 }
 
 /// Start a social login in a browser
@@ -77,7 +78,8 @@ async fn start_social_login(
     Query(parameters): Query<StartParameters>,
 ) -> ApiResult<(CookieJar, Redirect)> {
     let provider = find_provider(&state, &provider_id)?;
-    let login = LoginState::new(&state, provider, parameters.code_challenge);
+    let next_path = parameters.next.unwrap_or_default();
+    let login = LoginState::new(&state, provider, parameters.code_challenge, next_path);
     let cookies = match &login.code_challenge {
         Some(challenge) if exchange_codes::is_code_challenge(challenge) => CookieJar::new(),
         Some(_) => return Err(ApiError::field("codeChallenge", FieldErrorCode::Invalid)),
@@ -121,6 +123,10 @@ async fn finish_social_login(
         Some(login) => login.code_challenge.is_none(),
         None => get_nonce_cookie(&cookies).is_some(),
     };
+    let next_path = login
+        .as_ref()
+        .map(|login| login.next_path.clone())
+        .unwrap_or_default();
 
     let result = async {
         let login = login
@@ -135,7 +141,7 @@ async fn finish_social_login(
             }
             None => (
                 start_cookie_session(&state, user_id).await?,
-                Redirect::to(ACCOUNT_PAGE_PATH),
+                Redirect::to(resolve_next_path(&next_path)),
             ),
         })
     }
@@ -143,7 +149,8 @@ async fn finish_social_login(
 
     Ok(result.unwrap_or_else(|error| {
         let redirect = if is_page_login {
-            Redirect::to(&format!("{SIGN_IN_PAGE_PATH}?error={}", error.as_str()))
+            let url = format!("{SIGN_IN_PATH}?error={}", error.as_str());
+            Redirect::to(&append_next_path(&url, &next_path))
         } else {
             redirect_to_app(&state, "error", error.as_str())
         };

@@ -11,6 +11,7 @@ use serde::Deserialize;
 
 use super::form_error::{FormError, render_form};
 use super::organizer::Organizer;
+use crate::auth::next_path::{SIGN_IN_PATH, append_next_path, resolve_next_path};
 use crate::auth::{
     BrowserUser, build_removal_cookie, build_session_cookie, sessions, sign_in_codes,
 };
@@ -19,8 +20,6 @@ use crate::extractors::{ClientAddress, Query};
 use crate::pages::PageContext;
 use crate::state::AppState;
 
-const ACCOUNT_PATH: &str = "/account";
-const SIGN_IN_PATH: &str = "/account/sign-in";
 const CODE_PATH: &str = "/account/sign-in/code";
 /// Carries the address to the code page, so that it stays out of URLs and survives a reload.
 const EMAIL_COOKIE_NAME: &str = "podeir_sign_in_email";
@@ -67,6 +66,10 @@ impl SignInForm {
             error: None,
         }
     }
+
+    pub fn build_provider_url(&self, provider_id: &str) -> String {
+        append_next_path(&format!("/auth/oauth/{provider_id}/start"), &self.next_path)
+    }
 }
 
 #[derive(Template)]
@@ -86,27 +89,10 @@ struct CodePage {
 }
 
 pub fn redirect_to_sign_in(next_path: Option<&str>) -> Redirect {
-    Redirect::to(&build_url(SIGN_IN_PATH, next_path.unwrap_or_default()))
-}
-
-/// Returns `next_path` when it is one of the account's pages, so that no link can send a new
-/// session to another site.
-fn resolve_next_path(next_path: &str) -> &str {
-    let is_plain_path = next_path
-        .bytes()
-        .all(|byte| byte.is_ascii_alphanumeric() || b"/-".contains(&byte));
-    if next_path.starts_with("/account/") && is_plain_path {
-        next_path
-    } else {
-        ACCOUNT_PATH
-    }
-}
-
-fn build_url(path: &str, next_path: &str) -> String {
-    match resolve_next_path(next_path) {
-        ACCOUNT_PATH => path.to_owned(),
-        next_path => format!("{path}?next={next_path}"),
-    }
+    Redirect::to(&append_next_path(
+        SIGN_IN_PATH,
+        next_path.unwrap_or_default(),
+    ))
 }
 
 fn build_email_cookie(state: &AppState, email: String) -> Cookie<'static> {
@@ -164,7 +150,7 @@ async fn request_code(
     else {
         let cookie = build_email_cookie(&state, input.email.trim().to_owned());
         let fragment = if input.resend { "#resent" } else { "" };
-        let redirect = Redirect::to(&(build_url(CODE_PATH, &input.next) + fragment));
+        let redirect = Redirect::to(&(append_next_path(CODE_PATH, &input.next) + fragment));
         return Ok((cookies.add(cookie), redirect).into_response());
     };
     let error = Some(FormError::new(&page, error)?);
