@@ -95,15 +95,18 @@ async fn three_hundred_families_sign_from_one_network_within_a_minute() {
     // The clock stands still, so no quota refills between the families.
     let families = futures_util::stream::iter(0..300);
     families
-        .for_each_concurrent(30, async |_| {
+        .for_each_concurrent(30, async |index| {
             look_up_code(&app, get_string(&event, "code"), HOME_ADDRESS)
                 .await
                 .assert_status(200);
-            app.sign(&event, json!({})).await;
+            app.sign(&event, json!({"participantName": format!("Aluno {index}")}))
+                .await;
         })
         .await;
 
-    assert_eq!(app.reload_event(&user, &event).await["responseCount"], 300);
+    let event = app.reload_event(&user, &event).await;
+    assert_eq!(event["responseCount"], 300);
+    assert_eq!(event["participantCount"], 300);
 }
 
 #[tokio::test]
