@@ -23,12 +23,6 @@ account.events.edited:
 account.events.closes:
   en: "Closes %{time}"
   pt-BR: "Encerra em %{time}"
-account.events.authorized.one:
-  en: "1 authorized"
-  pt-BR: "1 autorizado"
-account.events.authorized.other:
-  en: "%{count} authorized"
-  pt-BR: "%{count} autorizados"
 account.events.empty.none.title:
   en: "No events yet"
   pt-BR: "Nenhum evento ainda"
@@ -77,12 +71,6 @@ account.answered_of.one:
 account.answered_of.other:
   en: "%{count} of %{total} answered"
   pt-BR: "%{count} de %{total} responderam"
-account.counts.authorized:
-  en: "Authorized"
-  pt-BR: "Autorizados"
-account.counts.declined:
-  en: "Not authorized"
-  pt-BR: "Não autorizados"
 account.event.untitled:
   en: "Untitled event"
   pt-BR: "Evento sem título"
@@ -137,9 +125,6 @@ account.check.title:
 account.check.conflict:
   en: "has answers that disagree."
   pt-BR: "tem respostas diferentes."
-account.check.similar:
-  en: "may be the same child as “%{name}”, who was not authorized."
-  pt-BR: "pode ser a mesma criança que “%{name}”, que não tem autorização."
 account.check.others.one:
   en: "And 1 more."
   pt-BR: "E mais 1."

@@ -50,15 +50,6 @@ account.filter.transport:
 account.filter.class:
   en: "All classes"
   pt-BR: "Todas as turmas"
-account.filter.authorized:
-  en: "Authorized"
-  pt-BR: "Autorizados"
-account.filter.declined:
-  en: "Not authorized"
-  pt-BR: "Não autorizados"
-account.filter.conflict:
-  en: "Answers disagree"
-  pt-BR: "Respostas diferentes"
 account.filter.void:
   en: "Void"
   pt-BR: "Anuladas"
@@ -74,9 +65,6 @@ account.flag.paper:
 account.response.title:
   en: "Response %{number}"
   pt-BR: "Resposta %{number}"
-account.response.terms:
-  en: "Terms as signed (version %{version})"
-  pt-BR: "Termos assinados (versão %{version})"
 account.response.void:
   en: "This response is void"
   pt-BR: "Esta resposta foi anulada"

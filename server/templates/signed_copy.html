@@ -30,7 +30,7 @@
     <div class="card copy-summary">
       <p class="receipt-number"><span class="secondary-text">{{ page.translate("form.receipt.number") }}</span> <strong>{{ response.receipt_no }}</strong></p>
       <dl class="facts">
-        <div><dt>{{ page.translate("copy.answer") }}</dt><dd><span class="badge {{ self.select_decision_tone() }}">{{ self.describe_decision() }}</span></dd></div>
+        <div><dt>{{ page.translate("copy.answer") }}</dt><dd><span class="badge {{ self.select_decision_tone() }}">{{ page.describe_decision(terms.kind, response) }}</span></dd></div>
         {{ ui::fact("form.participant", response.participant_name) }}
         {%- if let Some(class_name) = response.class_name %}
         {{ ui::fact("form.class", class_name) }}

@@ -46,15 +46,6 @@ struct SignedCopyPage {
 }
 
 impl SignedCopyPage {
-    fn describe_decision(&self) -> String {
-        let name = if self.response.authorized {
-            "status_yes"
-        } else {
-            "status_no"
-        };
-        self.page.translate_for_kind(&self.terms.kind, name)
-    }
-
     fn select_decision_tone(&self) -> &'static str {
         match (self.response.status, self.response.authorized) {
             (ResponseStatus::Void, _) => "is-void",

@@ -17,6 +17,17 @@ impl PageContext {
         self.translate(format!("form.{}.{name}", get_kind_name(kind)))
     }
 
+    pub fn describe_decision(&self, kind: &EventKind, response: &Response) -> String {
+        self.translate_for_kind(
+            kind,
+            if response.authorized {
+                "status_yes"
+            } else {
+                "status_no"
+            },
+        )
+    }
+
     /// Returns each question's label and answer. A decline is asked no questions.
     pub fn list_answers<'a>(
         &self,
@@ -48,7 +59,7 @@ pub fn format_time_range(start_time: TimeOfDay, end_time: Option<TimeOfDay>) -> 
     }
 }
 
-fn get_kind_name(kind: &EventKind) -> &'static str {
+pub fn get_kind_name(kind: &EventKind) -> &'static str {
     match kind {
         EventKind::Permission => "permission",
         EventKind::Waiver => "waiver",

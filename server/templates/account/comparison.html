@@ -16,7 +16,7 @@
       <div>
         {%- if other.id == response.id %}<strong>{{ other.guardian_name }}</strong> <span class="secondary-text">{{ page.translate("account.comparison.current") }}</span>
         {%- else %}<a href="/account/responses/{{ other.id }}">{{ other.guardian_name }}</a>{% endif %}
-        <p class="secondary-text">{{ parts::badge(page.build_answer_badge(other)) }} {% if let Some(transport) = other.transport %}{{ transport }} · {% endif %}{{ page.format_short_instant(other.signed_at, terms.time_zone) }}</p>
+        <p class="secondary-text">{{ parts::badge(page.build_answer_badge(terms.kind, other)) }} {% if let Some(transport) = other.transport %}{{ transport }} · {% endif %}{{ page.format_short_instant(other.signed_at, terms.time_zone) }}</p>
       </div>
       <form method="post" action="/account/responses/{{ response.id }}/selection">
         {%- if is_conflict %}

@@ -47,7 +47,7 @@
         {%- if let Some(deadline) = page.format_deadline(event) && event.accepting_responses %}
         <span class="secondary-text">{{ page.translate_with("account.events.closes", "time", deadline) }}</span>
         {%- else if event.record.counts.response_count > 0 %}
-        <span class="secondary-text">{{ page.translate_count("account.events.authorized", event.record.counts.authorized_count) }}</span>
+        <span class="secondary-text">{{ page.translate_count(page.build_kind_key(details.kind, "authorized_count"), event.record.counts.authorized_count) }}</span>
         {%- endif %}
         {%- endif %}
       </div>

@@ -8,7 +8,7 @@
 {% block heading %}
 {{ parts::back_link(self.build_back_path(), event.details.title) }}
 <h1 class="header-title">{{ response.participant_name }}</h1>
-<p class="header-subtitle">{{ parts::badge(page.build_answer_badge(response)) }} {{ response.class_name.as_deref().unwrap_or_default() }}</p>
+<p class="header-subtitle">{{ parts::badge(page.build_answer_badge(terms.kind, response)) }} {{ response.class_name.as_deref().unwrap_or_default() }}</p>
 {% endblock %}
 
 {% block content %}
@@ -41,7 +41,7 @@
     </section>
 
     <section class="card stack">
-      <h2 class="panel-title">{{ page.translate_with("account.response.terms", "version", response.terms_version) }}</h2>
+      <h2 class="panel-title">{{ page.translate_with(page.build_kind_key(terms.kind, "signed_terms"), "version", response.terms_version) }}</h2>
       <dl class="answers answers-columns">
         <div><dt>{{ page.get_kind_label(terms.kind) }}</dt><dd>{{ terms.title }}</dd></div>
         <div><dt>{{ page.translate("form.location") }}</dt><dd>{{ terms.location }}</dd></div>

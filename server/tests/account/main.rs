@@ -7,3 +7,4 @@ mod settings;
 mod sign_in;
 #[path = "../support/mod.rs"]
 mod support;
+mod waivers;

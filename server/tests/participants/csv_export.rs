@@ -143,3 +143,16 @@ async fn any_title_gives_a_valid_file_name() {
         "attachment; filename=\"respostas-passeio-5-6-100-sao-joao.csv\"",
     );
 }
+
+#[tokio::test]
+async fn a_waiver_is_accepted_or_not_accepted() {
+    let trip = Trip::publish().await;
+    trip.edit(json!({"kind": "waiver"})).await;
+    trip.authorize("João Lima").await;
+    trip.decline("Ana Souza").await;
+
+    assert_eq!(
+        read_column(&trip, "Answer").await,
+        ["Accepted", "Not accepted"]
+    );
+}

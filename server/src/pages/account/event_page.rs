@@ -91,7 +91,7 @@ impl EventPage {
     }
 
     /// Returns the first children with a conflict or a similar decline, and the number of others.
-    fn list_doubtful_consents(&self) -> (Vec<&Participant>, usize) {
+    fn list_flagged_participants(&self) -> (Vec<&Participant>, usize) {
         let mut participants = self.list.participants.iter().filter(|participant| {
             participant.consent_status == ConsentStatus::Conflict
                 || !participant.similar_declined_participants.is_empty()

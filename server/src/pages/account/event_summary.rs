@@ -48,7 +48,7 @@ impl PageContext {
             EventStatus::Open | EventStatus::Closed => ("closed", ""),
         };
         Badge {
-            label: self.translate(format!("account.status.{name}")).into(),
+            label: self.translate(format!("account.status.{name}")),
             tone,
         }
     }

@@ -10,14 +10,13 @@ use crate::responses::{ParticipantId, Response, ResponseStatus};
 use crate::text::{matches_search, normalize_class};
 
 const PAGE_SIZE: usize = 50;
-const ANSWER_FILTERS: [&str; 4] = ["authorized", "declined", "conflict", "void"];
 
 /// An empty value filters nothing.
 #[derive(Clone, Default, Deserialize, Serialize)]
 #[serde(default)]
 pub struct ResponseFilter {
     pub search: String,
-    /// One of `ANSWER_FILTERS`.
+    /// `authorized`, `declined`, `conflict` or `void`.
     pub answer: String,
     pub transport: String,
     pub class: String,
@@ -27,7 +26,6 @@ pub struct ResponseFilter {
 
 pub struct ResponseTable {
     pub filter: ResponseFilter,
-    pub answer_options: [&'static str; 4],
     pub transport_options: Vec<String>,
     pub class_options: Vec<String>,
     pub has_responses: bool,
@@ -71,7 +69,6 @@ impl ResponseTable {
             .collect();
         Self {
             filter,
-            answer_options: ANSWER_FILTERS,
             transport_options,
             class_options,
             has_responses,

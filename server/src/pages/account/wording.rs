@@ -1,24 +1,25 @@
 //! Plurals, short dates and labels that the account's pages share.
 
-use std::borrow::Cow;
 use std::fmt::Display;
 
 use chrono::{DateTime, Datelike, NaiveDate, Utc};
 use chrono_tz::Tz;
 
+use crate::events::EventKind;
 use crate::pages::PageContext;
-use crate::responses::labels::{describe_decision, describe_status};
+use crate::pages::terms::get_kind_name;
+use crate::responses::labels::describe_status;
 use crate::responses::{Response, ResponseStatus};
 
 pub struct Badge {
-    pub label: Cow<'static, str>,
+    pub label: String,
     /// A `tone-*` class, or empty for the neutral badge.
     pub tone: &'static str,
 }
 
 impl PageContext {
     /// Returns `<key>.one` or `<key>.other`, with `count` in place of `%{count}`.
-    pub(super) fn translate_count(&self, key: &str, count: impl Display) -> String {
+    pub(super) fn translate_count(&self, key: impl Display, count: impl Display) -> String {
         let count = count.to_string();
         let form = if count == "1" { "one" } else { "other" };
         self.translate_with(format!("{key}.{form}"), "count", count)
@@ -39,17 +40,26 @@ impl PageContext {
         format!("{} {month}, {}", local.day(), local.format("%H:%M"))
     }
 
-    pub(super) fn build_answer_badge(&self, response: &Response) -> Badge {
-        let (label, tone) = match (response.status, response.authorized) {
-            (ResponseStatus::Void, _) => (describe_status(response, self.language), ""),
-            (ResponseStatus::Valid, true) => {
-                (describe_decision(true, self.language), "tone-success")
-            }
-            (ResponseStatus::Valid, false) => {
-                (describe_decision(false, self.language), "tone-danger")
-            }
-        };
-        Badge { label, tone }
+    /// Returns the key of the string `name` as a permission slip or as a waiver words it.
+    pub(super) fn build_kind_key(&self, kind: &EventKind, name: &str) -> String {
+        format!("account.{}.{name}", get_kind_name(kind))
+    }
+
+    pub(super) fn build_answer_badge(&self, kind: &EventKind, response: &Response) -> Badge {
+        match response.status {
+            ResponseStatus::Void => Badge {
+                label: describe_status(response, self.language).into_owned(),
+                tone: "",
+            },
+            ResponseStatus::Valid => Badge {
+                label: self.describe_decision(kind, response),
+                tone: if response.authorized {
+                    "tone-success"
+                } else {
+                    "tone-danger"
+                },
+            },
+        }
     }
 
     /// Returns the first letters of the first and the last word of `name`.

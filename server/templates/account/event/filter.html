@@ -13,3 +13,7 @@
 </div>
 {%- endif %}
 {%- endmacro %}
+
+{% macro answer_option(value, label_key) -%}
+<option value="{{ value }}"{% if table.filter.answer == value %} selected{% endif %}>{{ page.translate(label_key) }}</option>
+{%- endmacro %}

@@ -9,19 +9,19 @@
 {{ parts::notice("", "lock", "account.notice.closed") }}
 {%- endif %}
 
-{%- let (doubtful, other_count) = self.list_doubtful_consents() %}
+{%- let (flagged, other_count) = self.list_flagged_participants() %}
 {%- let outdated_count = self.count_outdated() %}
-{%- if !doubtful.is_empty() || outdated_count > 0 %}
+{%- if !flagged.is_empty() || outdated_count > 0 %}
 <div class="notice tone-warning">
   {{ ui::icon("warning") }}
   <div>
     <strong>{{ page.translate("account.check.title") }}</strong>
     <ul class="check-list">
-      {%- for participant in doubtful %}
+      {%- for participant in flagged %}
       <li>
         <a href="/account/responses/{{ participant.response_ids[0] }}">{{ participant.participant_name }}{% if let Some(class_name) = participant.class_name %} ({{ class_name }}){% endif %}</a>
         {%- if let Some(declined) = participant.similar_declined_participants.first() %}
-        {{ page.translate_with("account.check.similar", "name", declined.participant_name.as_str()) }}
+        {{ page.translate_with(page.build_kind_key(details.kind, "similar_decline"), "name", declined.participant_name.as_str()) }}
         {%- else %}
         {{ page.translate("account.check.conflict") }}
         {%- endif %}

@@ -22,8 +22,8 @@
   <section class="card counts">
     <h2 class="card-label">{{ page.format_answered(event) }}</h2>
     <dl>
-      <div><dt>{{ page.translate("account.counts.authorized") }}</dt><dd class="text-success">{{ event.record.counts.authorized_count }}</dd></div>
-      <div><dt>{{ page.translate("account.counts.declined") }}</dt><dd class="text-danger">{{ event.record.counts.declined_count }}</dd></div>
+      <div><dt>{{ page.translate(page.build_kind_key(details.kind, "authorized")) }}</dt><dd class="text-success">{{ event.record.counts.authorized_count }}</dd></div>
+      <div><dt>{{ page.translate(page.build_kind_key(details.kind, "declined")) }}</dt><dd class="text-danger">{{ event.record.counts.declined_count }}</dd></div>
       {%- if let Some(count) = self.count_waiting() %}
       <div><dt>{{ page.translate("account.waiting.title") }}</dt><dd>{{ count }}</dd></div>
       {%- endif %}
@@ -35,7 +35,7 @@
     <div>
       <h2 class="card-label">{{ page.translate("account.event.code") }}</h2>
       <p class="event-code">{{ code }}</p>
-      <a class="secondary-text" href="{{ url }}">{{ url.trim_start_matches("https://").trim_start_matches("http://") }}</a>
+      <a class="secondary-text" href="{{ url }}">{{ url.trim_start_matches("https://").trim_start_matches("http://").trim_end_matches(code.as_str()) }}<wbr>{{ code }}</a>
       {{ parts::copy_button("button-secondary button-small", url, "account.event.copy_link") }}
     </div>
     <a class="qr-code" href="{{ path }}/qr-code.svg" download="{{ code }}.svg" title="{{ page.translate("account.event.qr_code") }}"><img src="{{ path }}/qr-code.svg" alt="{{ page.translate("account.event.qr_code") }}" width="124" height="124"></a>

@@ -13,9 +13,10 @@
       <div class="select">
         <select class="input" name="answer" aria-label="{{ page.translate("csv.answer") }}">
           <option value="">{{ page.translate("account.filter.answer") }}</option>
-          {%- for name in table.answer_options %}
-          <option value="{{ name }}"{% if table.filter.answer == **name %} selected{% endif %}>{{ page.translate("account.filter.{}"|format(name)) }}</option>
-          {%- endfor %}
+          {{ filters_ui::answer_option("authorized", page.build_kind_key(details.kind, "authorized")) }}
+          {{ filters_ui::answer_option("declined", page.build_kind_key(details.kind, "declined")) }}
+          {{ filters_ui::answer_option("conflict", "account.flag.conflict") }}
+          {{ filters_ui::answer_option("void", "account.filter.void") }}
         </select>
         {{ ui::icon("chevron-down") }}
       </div>
@@ -67,7 +68,7 @@
           <td class="wide-only">{{ response.class_name.as_deref().unwrap_or("—") }}</td>
           <td class="wide-only">{{ response.guardian_name }}{% if let Some(phone) = response.guardian_phone %}<p class="secondary-text">{{ phone }}</p>{% endif %}</td>
           <td class="wide-only">{{ response.transport.as_deref().unwrap_or("—") }}</td>
-          <td class="answer-column">{{ parts::badge(page.build_answer_badge(response)) }}<p class="secondary-text compact-only">{{ signed_at }}</p></td>
+          <td class="answer-column">{{ parts::badge(page.build_answer_badge(details.kind, response)) }}<p class="secondary-text compact-only">{{ signed_at }}</p></td>
           <td class="wide-only time-column secondary-text">{{ signed_at }}</td>
         </tr>
         {%- endfor %}
