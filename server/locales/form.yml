@@ -361,11 +361,11 @@ form.script.invalid_media:
   en: We couldn’t read the signature. Clear it and sign again
   pt-BR: Não foi possível ler a assinatura. Limpe e assine de novo
 form.script.timeout:
-  en: The server took too long to reply. Your answer is kept, and retrying won’t count it twice.
-  pt-BR: O servidor demorou demais. Sua resposta está guardada e não será contada duas vezes.
+  en: The server took too long to reply. Your answer isn’t confirmed yet. Retrying won’t count it twice.
+  pt-BR: O servidor demorou demais. Sua resposta ainda não foi confirmada. Tente de novo. Ela não será contada duas vezes.
 form.script.network_error:
-  en: The connection dropped. Your answer is kept, and retrying won’t count it twice.
-  pt-BR: A conexão caiu. Sua resposta está guardada e não será contada duas vezes.
+  en: The connection dropped. Your answer isn’t confirmed yet. Retrying won’t count it twice.
+  pt-BR: A conexão caiu. Sua resposta ainda não foi confirmada. Tente de novo. Ela não será contada duas vezes.
 form.script.upload_failed:
   en: We couldn’t send your signature. Nothing you filled in is lost.
   pt-BR: Não foi possível enviar sua assinatura. Nada do que você preencheu foi perdido.

@@ -8,7 +8,7 @@
       {{ form::name_field("guardianName", "form.identity.guardian_name", "form.identity.guardian_name_required", "name") }}
       <div data-field="guardianPhone">
         <label class="field-label" for="guardianPhone">{{ page.translate("form.identity.phone") }}</label>
-        <input class="input" id="guardianPhone" name="guardianPhone" type="tel" required autocomplete="tel" placeholder="(11) 91234-5678" aria-describedby="guardianPhone-error">
+        <input class="input" id="guardianPhone" name="guardianPhone" type="tel" required autocomplete="tel" placeholder="(00) 00000-0000" aria-describedby="guardianPhone-error">
         {{ form::field_error("guardianPhone", "form.identity.phone_required") }}
       </div>
     </div>
