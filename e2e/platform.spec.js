@@ -46,6 +46,24 @@ test('a social login opens the events page', async ({page, server}) => {
   await expect(page.getByText('No events yet')).toBeVisible();
 });
 
+test('a social login returns to the requested page', async ({page, server}) => {
+  await page.goto(`${server.url}/account/settings`);
+  await page.getByRole('link', {name: /^Continue with/}).click();
+  await page.getByRole('link', {name: 'Continue as Helena Duarte'}).click();
+  await expect(page.getByLabel('Name that families see')).toBeVisible();
+});
+
+test('the copy button is absent without a clipboard', async ({
+  page,
+  server,
+  organizer,
+}) => {
+  await page.addInitScript(() => delete window.Navigator.prototype.clipboard);
+  await openAnsweredEvent({page, server, organizer});
+  await expect(page.getByText('Event code')).toBeVisible();
+  await expect(page.getByText('Copy link')).toBeHidden();
+});
+
 test('typing filters the table, and a reload keeps the search', async ({
   page,
   server,

@@ -5,7 +5,6 @@ import {enableInstantFilters} from './account/instantFilters';
 import {enableLiveUpdates} from './account/liveUpdates';
 import {preventDoubleSubmits} from './account/submitGuard';
 
-document.documentElement.classList.add('has-script');
 enableCopyButtons();
 enableInstantFilters();
 enableLiveUpdates();

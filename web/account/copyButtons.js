@@ -2,6 +2,11 @@ const CONFIRMATION_MS = 2000;
 
 /** Makes each `[data-copy]` button copy its text and confirm in its label. */
 export function enableCopyButtons() {
+  // A page served over plain HTTP has no clipboard, and shows no such button.
+  if (!navigator.clipboard) {
+    return;
+  }
+  document.documentElement.classList.add('has-clipboard');
   document.addEventListener('click', async event => {
     const button = event.target.closest('[data-copy]');
     if (!button) {

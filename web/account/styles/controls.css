@@ -38,7 +38,7 @@ form[aria-busy] .button {
   }
 }
 
-html:not(.has-script) [data-copy] {
+html:not(.has-clipboard) [data-copy] {
   display: none;
 }
 
