@@ -3,10 +3,6 @@
 
 const KEY_PREFIX = 'podeir.form.';
 
-function parseStoredValue(key) {
-  return JSON.parse(window.localStorage.getItem(key));
-}
-
 export function getStorageKey(eventCode) {
   return KEY_PREFIX + eventCode;
 }
@@ -14,13 +10,13 @@ export function getStorageKey(eventCode) {
 /** Returns the event's stored value, or null. */
 export function readStorage(eventCode) {
   try {
-    return parseStoredValue(getStorageKey(eventCode));
+    return JSON.parse(window.localStorage.getItem(getStorageKey(eventCode)));
   } catch {
     return null;
   }
 }
 
-/** Stores `value`, or removes the entry for null. Returns whether it did. */
+/** Stores `value`, or removes the entry for null. */
 export function writeStorage(eventCode, value) {
   try {
     const key = getStorageKey(eventCode);
@@ -29,9 +25,8 @@ export function writeStorage(eventCode, value) {
     } else {
       window.localStorage.setItem(key, JSON.stringify(value));
     }
-    return true;
   } catch {
-    return false;
+    // The value remains in memory.
   }
 }
 

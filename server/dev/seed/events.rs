@@ -81,7 +81,7 @@ pub async fn seed_event(
     }
     responses.truncate(seed.respondent_count);
     for response in seed.extra_responses {
-        responses.insert(response.position, response);
+        responses.insert(response.arrival_index, response);
     }
 
     // Responses arrive evenly, the last one minutes ago or before the day of a past event.

@@ -17,9 +17,8 @@ pub struct SeedResponse {
     pub participant_name: String,
     pub class_name: String,
     guardian_name: String,
-    /// Index in the order of arrival.
     #[serde(default)]
-    pub position: usize,
+    pub arrival_index: usize,
     #[serde(default)]
     is_declined: bool,
     void_reason: Option<String>,

@@ -72,7 +72,7 @@ pub async fn verify_code(
         .write(async move |connection| {
             let limits = &shared_state.config.rate_limits;
             sign_in_limits::check_guess(connection, limits, &attempt).await?;
-            match spend_guess(connection, &attempt, &code_hash).await? {
+            match consume_guess(connection, &attempt, &code_hash).await? {
                 None => return Ok(None),
                 Some(false) => {
                     sign_in_limits::record_wrong_guess(connection, &attempt).await?;
@@ -134,8 +134,8 @@ async fn insert_code(
 }
 
 /// Returns whether the guess is right, or `None` when the address has no usable code. A right
-/// guess spends all the remaining ones, so a code works once.
-async fn spend_guess(
+/// guess consumes all the remaining ones, so a code works once.
+async fn consume_guess(
     connection: &mut SqliteConnection,
     attempt: &SignInAttempt,
     code_hash: &[u8],

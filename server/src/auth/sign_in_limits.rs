@@ -57,13 +57,13 @@ pub async fn check_code_request(
         .map(|row| row.created_at)
         .collect();
 
-    let mut reopenings = vec![
-        get_reopening(
+    let mut retry_instants = vec![
+        find_retry_instant(
             &pair_instants,
             limits.code_requests_per_minute,
             TimeDelta::minutes(1),
         ),
-        get_reopening(
+        find_retry_instant(
             &pair_instants,
             limits.code_requests_per_hour,
             CODE_REQUEST_WINDOW,
@@ -71,9 +71,13 @@ pub async fn check_code_request(
     ];
     if !is_known_address(connection, attempt).await? {
         let limit = limits.code_requests_per_email_per_hour;
-        reopenings.push(get_reopening(&email_instants, limit, CODE_REQUEST_WINDOW));
+        retry_instants.push(find_retry_instant(
+            &email_instants,
+            limit,
+            CODE_REQUEST_WINDOW,
+        ));
     }
-    refuse_until(reopenings.into_iter().flatten().max(), attempt.now)
+    refuse_until(retry_instants.into_iter().flatten().max(), attempt.now)
 }
 
 pub async fn check_guess(
@@ -93,7 +97,7 @@ pub async fn check_guess(
     .await?;
     let limit = limits.wrong_guesses_per_email_per_day;
     refuse_until(
-        get_reopening(&instants, limit, WRONG_GUESS_WINDOW),
+        find_retry_instant(&instants, limit, WRONG_GUESS_WINDOW),
         attempt.now,
     )
 }
@@ -146,7 +150,7 @@ async fn is_known_address(
 }
 
 /// Returns when a sliding `window` holds fewer than `limit` of `instants`, which are newest first.
-fn get_reopening(
+fn find_retry_instant(
     instants: &[DateTime<Utc>],
     limit: NonZeroU32,
     window: TimeDelta,
@@ -156,8 +160,8 @@ fn get_reopening(
         .map(|instant| *instant + window)
 }
 
-fn refuse_until(reopening: Option<DateTime<Utc>>, now: DateTime<Utc>) -> ApiResult<()> {
-    match reopening {
+fn refuse_until(retry_instant: Option<DateTime<Utc>>, now: DateTime<Utc>) -> ApiResult<()> {
+    match retry_instant {
         Some(instant) if instant > now => Err(ApiError::RateLimited {
             retry_after: (instant - now).to_std().unwrap_or_default(),
         }),

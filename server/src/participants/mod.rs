@@ -1,4 +1,4 @@
-//! The children behind an event's responses: their consent, and their place on the roster.
+//! The children behind an event's responses: their consent, and their roster entry.
 
 mod answers;
 mod changes;

@@ -1,4 +1,3 @@
-use std::cmp::Ordering;
 use std::sync::LazyLock;
 
 use icu_collator::options::CollatorOptions;
@@ -13,12 +12,7 @@ static COLLATOR: LazyLock<CollatorBorrowed<'static>> = LazyLock::new(|| {
         .expect("pt-BR collation data is compiled in")
 });
 
-/// Compares in Portuguese order, with numbers by value: `9º A` precedes `10º A`.
-pub fn compare_names(left: &str, right: &str) -> Ordering {
-    COLLATOR.compare(left, right)
-}
-
-/// Returns bytes that order like [`compare_names`], for `sort_by_cached_key`.
+/// Returns bytes that sort in Portuguese order, with numbers by value: `9º A` precedes `10º A`.
 pub fn build_sort_key(name: &str) -> Vec<u8> {
     let mut sort_key = Vec::new();
     let Ok(()) = COLLATOR.write_sort_key_to(name, &mut sort_key);

@@ -7,7 +7,7 @@ mod event_code;
 mod normalization;
 mod phone_number;
 
-pub use collation::{build_sort_key, compare_names};
+pub use collation::build_sort_key;
 pub use event_code::{EventCode, InvalidEventCode, generate_code_characters};
 pub use normalization::{
     build_participant_key, build_search_text, clean_line, clean_multiline, matches_search,

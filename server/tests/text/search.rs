@@ -1,6 +1,6 @@
 use podeir_server::text::{
     build_participant_key, build_search_text, build_sort_key, clean_line, clean_multiline,
-    compare_names, matches_search, normalize_text,
+    matches_search, normalize_text,
 };
 use proptest::prelude::*;
 use unicode_normalization::UnicodeNormalization;
@@ -54,13 +54,13 @@ fn participant_key_ignores_the_spelling_of_name_and_class() {
 #[test]
 fn names_sort_in_portuguese_order() {
     let mut names = ["Zeca", "Érica", "ana", "Álvaro", "Bruno"];
-    names.sort_by(|left, right| compare_names(left, right));
+    names.sort_by_key(|name| build_sort_key(name));
     assert_eq!(names, ["Álvaro", "ana", "Bruno", "Érica", "Zeca"]);
 }
 
 #[test]
 fn classes_sort_by_number() {
-    assert!(compare_names("9º A", "10º A").is_lt());
+    assert!(build_sort_key("9º A") < build_sort_key("10º A"));
 }
 
 #[test]
@@ -93,11 +93,5 @@ proptest! {
         let search_text = build_search_text(&participant, &guardian, None);
         let query: String = format!("{guardian} {participant}").to_uppercase().nfd().collect();
         prop_assert!(matches_search(&search_text, &query));
-    }
-
-    #[test]
-    fn sort_keys_order_like_names(left in NAME, right in NAME) {
-        let key_order = build_sort_key(&left).cmp(&build_sort_key(&right));
-        prop_assert_eq!(key_order, compare_names(&left, &right));
     }
 }

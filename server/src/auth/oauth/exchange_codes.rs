@@ -44,7 +44,7 @@ pub async fn issue_code(
         .await
 }
 
-/// Any attempt spends the code, also one with a wrong verifier.
+/// Any attempt consumes the code, also one with a wrong verifier.
 pub async fn redeem_code(state: &AppState, code: &str, code_verifier: &str) -> ApiResult<Session> {
     let code_hash = hash_code(state, code);
     let code_challenge = BASE64_URL_SAFE_NO_PAD.encode(Sha256::digest(code_verifier));
