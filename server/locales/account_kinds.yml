@@ -15,8 +15,8 @@ account.permission.similar_decline:
   en: "may be the same child as “%{name}”, who was not authorized."
   pt-BR: "pode ser a mesma criança que “%{name}”, que não tem autorização."
 account.permission.signed_terms:
-  en: "Terms as signed (version %{version})"
-  pt-BR: "Termos assinados (versão %{version})"
+  en: "Terms as signed (version\u00a0%{version})"
+  pt-BR: "Termos assinados (versão\u00a0%{version})"
 
 account.waiver.authorized:
   en: "Accepted"
@@ -34,5 +34,5 @@ account.waiver.similar_decline:
   en: "may be the same child as “%{name}”, whose waiver was not accepted."
   pt-BR: "pode ser a mesma criança que “%{name}”, cujo termo não foi aceito."
 account.waiver.signed_terms:
-  en: "Waiver as signed (version %{version})"
-  pt-BR: "Termo que foi assinado (versão %{version})"
+  en: "Waiver as signed (version\u00a0%{version})"
+  pt-BR: "Termo que foi assinado (versão\u00a0%{version})"
