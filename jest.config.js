@@ -18,4 +18,6 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
   testTimeout: 180000,
+  // A worker's heap grows with each file, and one of 2 GB is too slow to exit.
+  workerIdleMemoryLimit: '600MB',
 };
