@@ -23,7 +23,7 @@ export default function PickerField({label, value, options, error, onChange}) {
           accessibilityLabel={label}
           prompt={label}
           selectedValue={isChosen ? value : ''}
-          numberOfLines={Platform.select({android: 3})}
+          {...Platform.select({android: {numberOfLines: 3}})}
           dropdownIconColor={colors.text}
           onValueChange={option => onChange(option)}
           onFocus={() => {
