@@ -41,6 +41,7 @@ function RecentEventRow({event: {code, title, date}, onOpen}) {
           <Badge label={t(`recent.${status}`)} tone={STATUS_TONES[status]} />
         )
       }
+      trailing={status ? null : undefined}
       onPress={() => onOpen(code)}
     />
   );

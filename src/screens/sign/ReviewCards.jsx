@@ -29,7 +29,11 @@ export default function ReviewCards({event, values, onChange}) {
           })}
           subtitle={joinParts(choices)}
           accessory={
-            <TitleLink label={t('signature.change')} onPress={onChange} />
+            <TitleLink
+              align="left"
+              label={t('signature.change')}
+              onPress={onChange}
+            />
           }
         />
       </ListCard>
