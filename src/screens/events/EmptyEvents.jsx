@@ -3,6 +3,7 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import EmptyState from '../../components/EmptyState';
+import {hasDrafts} from './filterEvents';
 
 function getEmptyReason({events, filter, isSearching}) {
   if (events.length === 0) {
@@ -11,8 +12,7 @@ function getEmptyReason({events, filter, isSearching}) {
   if (isSearching) {
     return 'search';
   }
-  const hasDrafts = events.some(event => event.status === 'draft');
-  return filter === 'upcoming' && hasDrafts ? 'unpublished' : filter;
+  return filter === 'upcoming' && hasDrafts(events) ? 'unpublished' : filter;
 }
 
 /** Says why none of the account's `events` is listed, and offers the next step. */

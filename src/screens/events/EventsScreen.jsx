@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
@@ -16,8 +16,20 @@ import useRefreshControl from '../../hooks/useRefreshControl';
 import {createStyles} from '../../theme';
 import DeleteEventDialog from './DeleteEventDialog';
 import EmptyEvents from './EmptyEvents';
-import {EVENT_FILTERS, filterEvents} from './filterEvents';
+import {EVENT_FILTERS, filterEvents, hasDrafts} from './filterEvents';
 import SwipeableEventCard from './SwipeableEventCard';
+
+/** The selected filter, which leaves Drafts when the last one is published or deleted. */
+function useEventFilter(events) {
+  const [filter, setFilter] = useState('upcoming');
+  const hasAnyDraft = hasDrafts(events);
+  useEffect(() => {
+    if (!hasAnyDraft) {
+      setFilter(current => (current === 'drafts' ? 'upcoming' : current));
+    }
+  }, [hasAnyDraft]);
+  return [filter, setFilter];
+}
 
 export default function EventsScreen({navigation}) {
   const styles = useStyles();
@@ -25,7 +37,7 @@ export default function EventsScreen({navigation}) {
   const paddingBottom = useBottomPadding();
   const eventsQuery = useEvents();
   const refreshControl = useRefreshControl([eventsQuery]);
-  const [filter, setFilter] = useState('upcoming');
+  const [filter, setFilter] = useEventFilter(eventsQuery.data ?? []);
   const [query, setQuery] = useState('');
   const [deletion, setDeletion] = useState(null);
   const isSearching = query.trim() !== '';

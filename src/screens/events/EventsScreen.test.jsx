@@ -40,6 +40,16 @@ test('an account with only a draft is led to it', async () => {
   expect(await screen.findByText('Museum')).toBeOnTheScreen();
 });
 
+test('the list follows the last draft to Upcoming once it is published', async () => {
+  const {id} = await organizer.createDraft({title: 'Museum'});
+  await renderApp({organizer});
+  await press('Drafts', 'radio');
+  await screen.findByText('Not published');
+  await organizer.request('POST', `/events/${id}/publish`);
+  expect(await screen.findByText('0 answered')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', {name: 'Upcoming'})).toBeChecked();
+});
+
 test('a card counts the answers against the expected total', async () => {
   await server.sign(await organizer.publishEvent({expectedCount: 30}));
   await renderApp({organizer});

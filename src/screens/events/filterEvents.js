@@ -9,6 +9,10 @@ function getEventFilter(event) {
   return event.isUpcoming ? 'upcoming' : 'past';
 }
 
+export function hasDrafts(events) {
+  return events.some(event => event.status === 'draft');
+}
+
 /** A search covers every event, whichever filter is selected. */
 export function filterEvents(events, {filter, query}) {
   if (query.trim() === '') {
