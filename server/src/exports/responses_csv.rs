@@ -4,12 +4,13 @@ use std::borrow::Cow;
 
 use axum::http::header;
 use axum::response::IntoResponse;
+use chrono_tz::Tz;
 use rust_i18n::t;
 
 use crate::auth::UserId;
 use crate::error::ApiResult;
 use crate::events::queries::{get_owned_event, list_terms_versions};
-use crate::events::{EventDetails, EventId, EventKind, EventRecord, Question, TermsVersion};
+use crate::events::{EventId, EventRecord, Question, TermsVersion};
 use crate::language::Language;
 use crate::responses::Response;
 use crate::responses::labels::{
@@ -88,7 +89,7 @@ pub async fn export_responses_csv(
     let columns = list_question_columns(&event, &terms_versions, &responses);
     Ok(CsvFile {
         file_name: build_file_name(&event.details.title, language),
-        content: write_csv(&responses, &columns, &event.details, language)?,
+        content: write_csv(&responses, &columns, event.details.time_zone, language)?,
     })
 }
 
@@ -132,7 +133,7 @@ fn list_question_columns<'a>(
 fn write_csv(
     responses: &[Response],
     columns: &[QuestionColumn],
-    details: &EventDetails,
+    time_zone: Tz,
     language: Language,
 ) -> anyhow::Result<Vec<u8>> {
     // Excel splits on the list separator of its locale.
@@ -158,7 +159,7 @@ fn write_csv(
     writer.write_record(labels.map(|label| escape_cell(&label).into_owned()))?;
 
     for response in responses.iter().rev() {
-        for cell in build_cells(response, columns, details, language) {
+        for cell in build_cells(response, columns, time_zone, language) {
             writer.write_field(&*escape_cell(&cell))?;
         }
         writer.write_record(None::<&[u8]>)?;
@@ -169,19 +170,14 @@ fn write_csv(
 fn build_cells<'a>(
     response: &'a Response,
     columns: &[QuestionColumn],
-    details: &EventDetails,
+    time_zone: Tz,
     language: Language,
 ) -> Vec<Cow<'a, str>> {
     let get_text = |text: &'a Option<String>| Cow::from(text.as_deref().unwrap_or_default());
-    let decision = match (details.kind, response.authorized) {
-        (EventKind::Permission, authorized) => describe_decision(authorized, language),
-        (EventKind::Waiver, true) => t!("form.waiver.status_yes", locale = language.tag()),
-        (EventKind::Waiver, false) => t!("form.waiver.status_no", locale = language.tag()),
-    };
     let mut cells = vec![
         Cow::from(&response.participant_name),
         get_text(&response.class_name),
-        decision,
+        describe_decision(response.authorized, language),
         describe_status(response, language),
         get_text(&response.transport),
         Cow::from(&response.guardian_name),
@@ -202,7 +198,7 @@ fn build_cells<'a>(
         // Excel reads this order as a date in every locale.
         response
             .signed_at
-            .with_timezone(&details.time_zone)
+            .with_timezone(&time_zone)
             .format("%Y-%m-%d %H:%M:%S")
             .to_string()
             .into(),

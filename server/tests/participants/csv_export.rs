@@ -145,7 +145,7 @@ async fn any_title_gives_a_valid_file_name() {
 }
 
 #[tokio::test]
-async fn a_waiver_is_accepted_or_not_accepted() {
+async fn a_waiver_has_the_same_answer_values_as_a_permission() {
     let trip = Trip::publish().await;
     trip.edit(json!({"kind": "waiver"})).await;
     trip.authorize("João Lima").await;
@@ -153,6 +153,6 @@ async fn a_waiver_is_accepted_or_not_accepted() {
 
     assert_eq!(
         read_column(&trip, "Answer").await,
-        ["Accepted", "Not accepted"]
+        ["Authorized", "Not authorized"]
     );
 }
