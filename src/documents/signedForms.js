@@ -14,7 +14,6 @@ import {
 } from './pages';
 
 const JPEG_BASE64_PREFIX = '/9j/';
-const PNG_BASE64_PREFIX = 'iVBORw0KGgo';
 const SIGNATURE_HEIGHT = 45;
 
 // The smaller styles are used only when they save a page.
@@ -84,18 +83,14 @@ function listAnswerRows({answers, authorized}, {questions}, t) {
     : [];
 }
 
-function buildSignatureUri({id, signatureJpeg, signaturePng}) {
-  if (signatureJpeg?.startsWith(JPEG_BASE64_PREFIX)) {
-    return `data:image/jpeg;base64,${signatureJpeg}`;
+function buildSignatureUri({id, signatureJpeg}) {
+  if (!signatureJpeg?.startsWith(JPEG_BASE64_PREFIX)) {
+    throw new DocumentError(
+      'signature_missing',
+      `Response ${id} has no JPEG signature`,
+    );
   }
-  // Server 1.0.0 ignores `signatureFormat` and sends the PNG.
-  if (signaturePng?.startsWith(PNG_BASE64_PREFIX)) {
-    return `data:image/png;base64,${signaturePng}`;
-  }
-  throw new DocumentError(
-    'signature_missing',
-    `Response ${id} has no JPEG or PNG signature`,
-  );
+  return `data:image/jpeg;base64,${signatureJpeg}`;
 }
 
 function listSignatureItems(form, t) {
