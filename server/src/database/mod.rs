@@ -25,8 +25,8 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 const READER_COUNT: u32 = 4;
 /// Bounds the wait for a lock or a reader, well under the clients' 15 s timeout.
 const WAIT_TIMEOUT: Duration = Duration::from_secs(5);
-/// Four times the default, so that a checkpoint writes a busy index page once for more commits.
-const CHECKPOINT_PAGE_COUNT: u32 = 4000;
+/// A larger WAL copies a busy index page less often, but writes wait longer for each checkpoint.
+const CHECKPOINT_PAGE_COUNT: u32 = 2000;
 /// Rows cross from the connection's thread through a channel of this size.
 const ROW_BUFFER_SIZE: usize = 256;
 
