@@ -1,6 +1,6 @@
 // Selects and groups the rows of `GET /events/:id/participants`.
 
-import {getClassKey, normalizeText} from '../utils/text';
+import {getClassKey, getTransportKey} from '../utils/text';
 
 /**
  * Groups `participants` in the order of `labels`. Labels that the event no
@@ -29,20 +29,6 @@ export function groupByClass(participants, event) {
     getLabel: participant => participant.className,
     getKey: getClassKey,
   });
-}
-
-/**
- * An earlier spelling of an option joins that option. Two current options stay
- * apart even when they normalize alike, as `Van` and `Van*` do.
- */
-function getTransportKey(transport, options) {
-  if (!transport || options.includes(transport)) {
-    return transport ?? '';
-  }
-  const normalized = normalizeText(transport);
-  return (
-    options.find(option => normalizeText(option) === normalized) ?? transport
-  );
 }
 
 /** @returns {{key: string, label: ?string, participants: object[]}[]} */

@@ -37,3 +37,17 @@ export function countCharacters(text) {
 export function getClassKey(className) {
   return normalizeText(className ?? '').replace(/ /g, '');
 }
+
+/**
+ * An earlier spelling of an option joins that option. Two current options stay
+ * apart even when they normalize alike, as `Van` and `Van*` do.
+ */
+export function getTransportKey(transport, options) {
+  if (!transport || options.includes(transport)) {
+    return transport ?? '';
+  }
+  const normalized = normalizeText(transport);
+  return (
+    options.find(option => normalizeText(option) === normalized) ?? transport
+  );
+}

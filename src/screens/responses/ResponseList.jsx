@@ -52,8 +52,8 @@ export default function ResponseList({
   const navigation = useNavigation();
   const [filters, setFilters] = useState(NO_FILTERS);
   const filteredResponses = useMemo(
-    () => filterResponses(responses, filters),
-    [responses, filters],
+    () => filterResponses(responses, filters, event.transportOptions),
+    [responses, filters, event.transportOptions],
   );
   const visibleResponses = useMemo(
     () => searchResponses(filteredResponses, query),

@@ -1,7 +1,7 @@
 import {
   createSearchMatcher,
   getClassKey,
-  normalizeText,
+  getTransportKey,
 } from '../../utils/text';
 
 export const NO_FILTERS = {answer: null, transport: null, className: null};
@@ -16,25 +16,34 @@ export function getAnswer(response) {
 
 // A filter's value is one of these keys, so `5º B` and `5B` are one class.
 const KEY_GETTERS = {
-  transport: label => normalizeText(label ?? ''),
+  transport: getTransportKey,
   className: getClassKey,
 };
 
 /** Normalizes each distinct label once, because thousands of rows share a few. */
-function filterByLabel(responses, field, key) {
+function filterByLabel(responses, field, key, eventLabels) {
   if (key === null) {
     return responses;
   }
   const labels = [...new Set(responses.map(response => response[field]))];
   const matchingLabels = labels.filter(
-    label => KEY_GETTERS[field](label) === key,
+    label => KEY_GETTERS[field](label, eventLabels) === key,
   );
   return responses.filter(response => matchingLabels.includes(response[field]));
 }
 
 /** Keeps the responses that match every filter whose value is not null. */
-export function filterResponses(responses, {answer, transport, className}) {
-  const byTransport = filterByLabel(responses, 'transport', transport);
+export function filterResponses(
+  responses,
+  {answer, transport, className},
+  transportOptions = [],
+) {
+  const byTransport = filterByLabel(
+    responses,
+    'transport',
+    transport,
+    transportOptions,
+  );
   const byClass = filterByLabel(byTransport, 'className', className);
   return answer === null
     ? byClass
@@ -56,7 +65,7 @@ export function listFilterOptions(field, labels, responses) {
   const responseLabels = responses.map(response => response[field]);
   const options = new Map();
   for (const label of new Set([...labels, ...responseLabels])) {
-    const value = KEY_GETTERS[field](label);
+    const value = KEY_GETTERS[field](label, labels);
     if (label !== null && !options.has(value)) {
       options.set(value, {value, label});
     }

@@ -6,6 +6,8 @@ import {
   searchResponses,
 } from './filterResponses';
 
+const TRANSPORT_OPTIONS = ['School bus', 'Own transport'];
+
 function buildResponse(overrides) {
   return {
     status: 'valid',
@@ -36,7 +38,9 @@ test('a search normalizes only the query, however many rows there are', () => {
 test('a void response is not among the authorized', () => {
   const responses = [buildResponse({status: 'void'}), buildResponse()];
   const filters = {...NO_FILTERS, answer: 'authorized'};
-  expect(filterResponses(responses, filters)).toEqual([responses[1]]);
+  expect(filterResponses(responses, filters, TRANSPORT_OPTIONS)).toEqual([
+    responses[1],
+  ]);
 });
 
 test('filters combine', () => {
@@ -45,8 +49,10 @@ test('filters combine', () => {
     buildResponse({transport: 'Own transport'}),
     buildResponse(),
   ];
-  const filters = {answer: null, transport: 'school bus', className: '5b'};
-  expect(filterResponses(responses, filters)).toEqual([responses[2]]);
+  const filters = {answer: null, transport: 'School bus', className: '5b'};
+  expect(filterResponses(responses, filters, TRANSPORT_OPTIONS)).toEqual([
+    responses[2],
+  ]);
 });
 
 test('a removed class stays an option, and a respelled one is not repeated', () => {
@@ -55,4 +61,33 @@ test('a removed class stays an option, and a respelled one is not repeated', () 
     {value: '5b', label: '5º B'},
     {value: '3c', label: '3C'},
   ]);
+});
+
+describe('the transport filter', () => {
+  /** Returns each option's label with the number of responses that it keeps. */
+  function listMatchCounts(transportOptions, transports) {
+    const responses = transports.map(transport => buildResponse({transport}));
+    return listFilterOptions('transport', transportOptions, responses).map(
+      ({value, label}) => {
+        const filters = {...NO_FILTERS, transport: value};
+        return [
+          label,
+          filterResponses(responses, filters, transportOptions).length,
+        ];
+      },
+    );
+  }
+
+  test('keeps options that differ only in punctuation apart', () => {
+    expect(listMatchCounts(['Van', 'Van*'], ['Van', 'Van*', 'Van*'])).toEqual([
+      ['Van', 1],
+      ['Van*', 2],
+    ]);
+  });
+
+  test('finds an earlier spelling under the corrected option', () => {
+    expect(listMatchCounts(['Ônibus'], ['onibus', 'Ônibus', null])).toEqual([
+      ['Ônibus', 2],
+    ]);
+  });
 });
