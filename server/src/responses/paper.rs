@@ -16,6 +16,9 @@ use crate::events::{self, EventDetails, EventId, EventStatus};
 use crate::roster::RosterEntryId;
 use crate::state::AppState;
 
+/// Counts void responses too, so that recording and voiding cannot grow an event without bound.
+const MAX_STORED_RESPONSE_COUNT: u32 = 30_000;
+
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PaperAnswer {
@@ -85,6 +88,12 @@ async fn store_paper_answer(
     }
     if event.status == EventStatus::Draft {
         return Err(ApiError::field("status", FieldErrorCode::InvalidState));
+    }
+    if queries::count_stored_responses(connection, event_id).await? >= MAX_STORED_RESPONSE_COUNT {
+        return Err(ApiError::field(
+            "responseCount",
+            FieldErrorCode::LimitReached,
+        ));
     }
     let new_response = NewResponse {
         id: answer.id,

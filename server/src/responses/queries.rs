@@ -214,6 +214,19 @@ pub(super) async fn count_replaced_responses(
     .await
 }
 
+/// Counts valid and void responses.
+pub(super) async fn count_stored_responses(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+) -> sqlx::Result<u32> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count: u32" FROM responses WHERE event_id = ?"#,
+        event_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 /// Voids a valid response. Without a `reason`, it is marked as replaced by the guardian.
 pub(super) async fn void_response(
     connection: &mut SqliteConnection,

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use crate::support::{TestApp, get_receipt_token};
+use crate::support::{TestApp, build_form, get_receipt_token};
 use crate::{assert_fields, collect_field, start_with_open_event};
 
 /// Copies the only stored response until there are `total_count`, each for its own participant.
@@ -184,4 +184,18 @@ async fn an_event_holds_at_most_ten_thousand_corrected_responses() {
     let reply = app.post_submission(&event, &submission).await;
 
     reply.assert_field_error("responseCount", "limit_reached");
+}
+
+#[tokio::test]
+async fn an_event_that_stores_thirty_thousand_responses_refuses_a_paper_answer() {
+    let (app, organizer, event) = start_with_open_event().await;
+    app.sign(&event, json!({})).await;
+    multiply_response(&app, 29_999, true).await;
+    app.post_paper_answer(&organizer, &event, &build_form(json!({})))
+        .await
+        .assert_status(201);
+
+    app.post_paper_answer(&organizer, &event, &build_form(json!({})))
+        .await
+        .assert_field_error("responseCount", "limit_reached");
 }
