@@ -5,12 +5,14 @@ import Card from '../../components/Card';
 import CheckMark from '../../components/CheckMark';
 import Icon from '../../components/Icon';
 import Section from '../../components/Section';
+import useWindowSizeClass from '../../hooks/useWindowSizeClass';
 import {createStyles} from '../../theme';
 import {DOCUMENT_TYPES} from './documentTypes';
 
 export default function DocumentPicker({value, formCount, onChange}) {
   const styles = useStyles();
   const {t} = useTranslation('export');
+  const {isNarrow} = useWindowSizeClass();
   return (
     <Section title={t('document')}>
       <View role="radiogroup" aria-label={t('document')} style={styles.list}>
@@ -21,9 +23,11 @@ export default function DocumentPicker({value, formCount, onChange}) {
             aria-checked={type === value}
             onPress={() => onChange(type)}
             style={[styles.card, type === value && styles.selected]}>
-            <View style={styles.tile}>
-              <Icon icon={icon} size={22} />
-            </View>
+            {!isNarrow && (
+              <View style={styles.tile}>
+                <Icon icon={icon} size={22} />
+              </View>
+            )}
             <View style={styles.text}>
               <AppText variant="bodyStrong">
                 {t(`documents:names.${type}`)}

@@ -1,12 +1,28 @@
 import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions} from 'react-native';
 import ArrowPathIcon from 'react-native-heroicons/outline/ArrowPathIcon';
 import ArrowUpOnSquareIcon from 'react-native-heroicons/outline/ArrowUpOnSquareIcon';
 import EyeIcon from 'react-native-heroicons/outline/EyeIcon';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import useIsOnline from '../../hooks/useIsOnline';
+import {createStyles} from '../../theme';
 import {getExportErrorMessage} from './exportErrors';
 import ExportProgress from './ExportProgress';
+
+// At large text sizes a notice scrolls, so that the form above it stays usable.
+const MAX_NOTICE_HEIGHT_RATIO = 0.3;
+
+function describeFailure(error, partNumber, t) {
+  const isSplitAfterTimeout = error.code === 'conversion_timeout' && partNumber;
+  return {
+    tone: 'danger',
+    title: t('failed'),
+    message: isSplitAfterTimeout
+      ? t('parts.timeout')
+      : getExportErrorMessage(error, t),
+  };
+}
 
 function describeAction({type, partNumber, error}, t) {
   if (partNumber) {
@@ -31,27 +47,26 @@ export default function ExportFooter({
   blocker,
   onStart,
 }) {
+  const styles = useStyles();
   const {t} = useTranslation('export');
+  const {height} = useWindowDimensions();
   const isOnline = useIsOnline();
   const error = blocker ? null : job.error;
-  const isSplitAfterTimeout =
-    error?.code === 'conversion_timeout' && partNumber;
+  const notice = error ? describeFailure(error, partNumber, t) : blocker;
   return (
     <>
       {job.isPending && (
         <ExportProgress progress={job.progress} onCancel={job.cancel} />
       )}
-      {blocker && <Notice {...blocker} />}
-      {error && (
-        <Notice
-          tone="danger"
-          title={t('failed')}
-          message={
-            isSplitAfterTimeout
-              ? t('parts.timeout')
-              : getExportErrorMessage(error, t)
-          }
-        />
+      {notice && (
+        <ScrollView
+          persistentScrollbar
+          style={[
+            styles.notice,
+            {maxHeight: height * MAX_NOTICE_HEIGHT_RATIO},
+          ]}>
+          <Notice {...notice} />
+        </ScrollView>
       )}
       <Button
         {...describeAction({type, partNumber, error}, t)}
@@ -62,3 +77,7 @@ export default function ExportFooter({
     </>
   );
 }
+
+const useStyles = createStyles(({radii}) => ({
+  notice: {flexGrow: 0, borderRadius: radii.button},
+}));

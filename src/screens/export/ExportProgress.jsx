@@ -38,7 +38,9 @@ export default function ExportProgress({progress, onCancel}) {
         aria-valuemax={100}
         aria-valuenow={percentage}
         style={styles.progress}>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={1.4}>
+          {label}
+        </AppText>
         <View style={styles.track}>
           <View style={[styles.bar, {width: `${percentage}%`}]} />
         </View>

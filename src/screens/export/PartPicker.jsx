@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import Badge from '../../components/Badge';
-import CheckMark from '../../components/CheckMark';
 import ChoiceRow from '../../components/ChoiceRow';
 import ListCard from '../../components/ListCard';
 import Section from '../../components/Section';
@@ -25,13 +24,10 @@ export default function PartPicker({parts, onChange}) {
               firstName === lastName ? firstName : `${firstName} – ${lastName}`,
             ])}
             isChecked={index === selectedIndex}
-            trailing={
-              <>
-                {exportedIndexes.includes(index) && (
-                  <Badge tone="success" label={t('parts.exported')} />
-                )}
-                <CheckMark isChecked={index === selectedIndex} isRound />
-              </>
+            accessory={
+              exportedIndexes.includes(index) && (
+                <Badge tone="success" label={t('parts.exported')} />
+              )
             }
             onPress={() => onChange(index)}
           />

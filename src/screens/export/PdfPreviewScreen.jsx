@@ -70,7 +70,8 @@ export default function PdfPreviewScreen({navigation, route}) {
         variant="secondary"
         color="textSecondary"
         align="center"
-        numberOfLines={2}>
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}>
         {describeSavedExport(savedExport, t)}
       </AppText>
       <Button
