@@ -23,10 +23,24 @@ export function usePreviewRoster(eventId) {
   });
 }
 
-/** Takes the whole new list of entries. */
-export function useReplaceRoster(eventId, callbacks) {
+/** Takes `{entries, mode}`; `mode` is 'add' or 'replace'. */
+export function useImportRoster(eventId, callbacks) {
   return useInvalidatingMutation(eventId, {
-    mutationFn: entries => rosterService.replaceRoster(eventId, entries),
+    mutationFn: ({entries, mode}) =>
+      mode === 'add'
+        ? rosterService.addRosterEntries(eventId, entries)
+        : rosterService.replaceRoster(eventId, entries),
+    ...callbacks,
+  });
+}
+
+/** Takes the entry to remove, or null to remove the whole roster. */
+export function useRemoveFromRoster(eventId, callbacks) {
+  return useInvalidatingMutation(eventId, {
+    mutationFn: entry =>
+      entry
+        ? rosterService.removeRosterEntry(eventId, entry.id)
+        : rosterService.replaceRoster(eventId, []),
     ...callbacks,
   });
 }

@@ -20,6 +20,20 @@ export function previewRoster(eventId, text) {
 
 /**
  * @param {string} eventId
+ * @param {Schemas['RosterEntryInput'][]} entries Those already stored are skipped.
+ */
+export function addRosterEntries(eventId, entries) {
+  const url = `/events/${eventId}/roster/entries`;
+  return sendRequest({method: 'POST', url, data: {entries}});
+}
+
+export function removeRosterEntry(eventId, entryId) {
+  const url = `/events/${eventId}/roster/entries/${entryId}`;
+  return sendRequest({method: 'DELETE', url});
+}
+
+/**
+ * @param {string} eventId
  * @param {Schemas['RosterEntryInput'][]} entries An unchanged entry keeps its link.
  */
 export function replaceRoster(eventId, entries) {

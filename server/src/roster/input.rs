@@ -9,7 +9,7 @@ use crate::text::{build_participant_key, clean_line, normalize_class};
 
 #[derive(Deserialize, ToSchema)]
 pub struct RosterInput {
-    /// At most 2,000. An empty list removes the roster.
+    /// At most 2,000.
     pub entries: Vec<RosterEntryInput>,
 }
 
@@ -35,8 +35,10 @@ impl RosterInput {
             self.entries.iter().filter_map(|entry| entry.id).collect();
         let mut unused_ids: HashMap<String, Vec<RosterEntryId>> = HashMap::new();
         for entry in stored_entries {
-            let key = build_participant_key(&entry.participant_name, entry.class_name.as_deref());
-            unused_ids.entry(key).or_default().push(entry.id);
+            unused_ids
+                .entry(entry.build_key())
+                .or_default()
+                .push(entry.id);
         }
         // Requested ids go last, where `pop` takes them first.
         for ids in unused_ids.values_mut() {
@@ -57,10 +59,27 @@ impl RosterInput {
         Ok(self.entries.into_iter().map(assign_id).collect())
     }
 
+    /// Skips the entries with the normalized name and class of a stored one, so a retry adds nothing.
+    pub(super) fn append_to(
+        mut self,
+        event_classes: &[String],
+        mut entries: Vec<RosterEntry>,
+    ) -> ApiResult<Vec<RosterEntry>> {
+        self.clean_entries(event_classes)?;
+
+        let stored_keys: HashSet<String> = entries.iter().map(RosterEntry::build_key).collect();
+        let added_entries = self.entries.into_iter().map(|entry| RosterEntry {
+            id: RosterEntryId::generate(),
+            participant_name: entry.participant_name,
+            class_name: entry.class_name,
+        });
+        entries.extend(added_entries.filter(|entry| !stored_keys.contains(&entry.build_key())));
+        check_entry_count(entries.len())?;
+        Ok(entries)
+    }
+
     fn clean_entries(&mut self, event_classes: &[String]) -> ApiResult<()> {
-        if self.entries.len() > MAX_ENTRY_COUNT {
-            return Err(ApiError::field("entries", FieldErrorCode::TooMany));
-        }
+        check_entry_count(self.entries.len())?;
         let event_spellings: HashMap<String, &String> = event_classes
             .iter()
             .map(|name| (normalize_class(name), name))
@@ -89,4 +108,11 @@ impl RosterInput {
         }
         errors.into_result()
     }
+}
+
+fn check_entry_count(entry_count: usize) -> ApiResult<()> {
+    if entry_count > MAX_ENTRY_COUNT {
+        return Err(ApiError::field("entries", FieldErrorCode::TooMany));
+    }
+    Ok(())
 }

@@ -19,7 +19,7 @@ use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::events::EventId;
 use crate::events::queries::get_owned_event;
 use crate::state::AppState;
-use crate::text::build_sort_key;
+use crate::text::{build_participant_key, build_sort_key};
 use crate::websocket::ServerMessage;
 
 const MAX_ENTRY_COUNT: usize = 2000;
@@ -35,6 +35,12 @@ pub struct RosterEntry {
     pub participant_name: String,
     #[schema(required)]
     pub class_name: Option<String>,
+}
+
+impl RosterEntry {
+    fn build_key(&self) -> String {
+        build_participant_key(&self.participant_name, self.class_name.as_deref())
+    }
 }
 
 #[derive(Serialize, ToSchema)]
@@ -70,6 +76,45 @@ pub async fn replace_roster(
     event_id: EventId,
     input: RosterInput,
 ) -> ApiResult<Roster> {
+    edit_roster(state, owner_id, event_id, |classes, stored_entries| {
+        input.into_entries(classes, &stored_entries)
+    })
+    .await
+}
+
+async fn add_entries(
+    state: &AppState,
+    owner_id: UserId,
+    event_id: EventId,
+    input: RosterInput,
+) -> ApiResult<Roster> {
+    edit_roster(state, owner_id, event_id, |classes, stored_entries| {
+        input.append_to(classes, stored_entries)
+    })
+    .await
+}
+
+async fn remove_entry(
+    state: &AppState,
+    owner_id: UserId,
+    event_id: EventId,
+    entry_id: RosterEntryId,
+) -> ApiResult<Roster> {
+    edit_roster(state, owner_id, event_id, move |_, mut entries| {
+        entries.retain(|entry| entry.id != entry_id);
+        Ok(entries)
+    })
+    .await
+}
+
+/// Stores what `edit` makes of the event's classes and stored entries. It runs inside the write
+/// transaction, so concurrent edits apply one after the other.
+async fn edit_roster(
+    state: &AppState,
+    owner_id: UserId,
+    event_id: EventId,
+    edit: impl FnOnce(&[String], Vec<RosterEntry>) -> ApiResult<Vec<RosterEntry>> + Send + 'static,
+) -> ApiResult<Roster> {
     let notifier = state.clone();
     let mut entries = state
         .database
@@ -77,7 +122,7 @@ pub async fn replace_roster(
             async move |connection| {
                 let event = get_owned_event(connection, owner_id, event_id).await?;
                 let stored_entries = queries::list_entries(connection, event_id).await?;
-                let entries = input.into_entries(&event.details.classes, &stored_entries)?;
+                let entries = edit(&event.details.classes, stored_entries)?;
                 queries::replace_entries(connection, event_id, &entries).await?;
                 Ok(entries)
             },

@@ -1,10 +1,11 @@
 use axum::extract::State;
+use axum::response::NoContent;
 use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::{Roster, RosterInput, RosterPreview};
+use super::{Roster, RosterEntryId, RosterInput, RosterPreview};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::events::EventId;
@@ -14,6 +15,8 @@ use crate::state::AppState;
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(get_roster, replace_roster))
+        .routes(routes!(add_roster_entries))
+        .routes(routes!(remove_roster_entry))
         .routes(routes!(preview_roster))
 }
 
@@ -39,7 +42,8 @@ async fn get_roster(
 
 /// Replace the roster
 ///
-/// An entry whose normalized name and class are unchanged keeps its id and its link.
+/// An entry whose normalized name and class are unchanged keeps its id and its link. An empty list
+/// removes the roster.
 #[utoipa::path(
     put, path = "/events/{id}/roster", tag = "roster",
     params(("id" = EventId, Path)),
@@ -55,6 +59,43 @@ async fn replace_roster(
     super::replace_roster(&state, user.id, event_id, input)
         .await
         .map(Json)
+}
+
+/// Add entries to the roster
+///
+/// An entry with the normalized name and class of a stored one is skipped, so a retry adds nothing.
+#[utoipa::path(
+    post, path = "/events/{id}/roster/entries", tag = "roster",
+    params(("id" = EventId, Path)),
+    request_body = RosterInput,
+    responses((status = OK, body = Roster)),
+)]
+async fn add_roster_entries(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(event_id): Path<EventId>,
+    Json(input): Json<RosterInput>,
+) -> ApiResult<Json<Roster>> {
+    super::add_entries(&state, user.id, event_id, input)
+        .await
+        .map(Json)
+}
+
+/// Remove one entry from the roster
+///
+/// Succeeds when the roster no longer has the entry, so a retry is safe.
+#[utoipa::path(
+    delete, path = "/events/{id}/roster/entries/{entryId}", tag = "roster",
+    params(("id" = EventId, Path), ("entryId" = RosterEntryId, Path)),
+    responses((status = NO_CONTENT)),
+)]
+async fn remove_roster_entry(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path((event_id, entry_id)): Path<(EventId, RosterEntryId)>,
+) -> ApiResult<NoContent> {
+    super::remove_entry(&state, user.id, event_id, entry_id).await?;
+    Ok(NoContent)
 }
 
 /// Parse a pasted class list without storing it

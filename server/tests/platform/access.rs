@@ -5,7 +5,9 @@ use podeir_server::openapi::render_document;
 use serde_json::{Value, json};
 
 use crate::sign_in::EMAIL;
-use crate::support::{TestApp, TestRequest, TestUser, build_invitation_jpeg, get_string};
+use crate::support::{
+    TestApp, TestRequest, TestUser, build_event_path, build_invitation_jpeg, get_string,
+};
 
 /// The operations that need no session. Adding one is a decision to review.
 const PUBLIC_OPERATIONS: [&str; 14] = [
@@ -95,12 +97,13 @@ fn build_sample(document: &Value, schema: &Value) -> Value {
     }
 }
 
-/// An organizer's event with one response.
+/// An organizer's event with one response and one roster entry.
 struct Fixture {
     app: TestApp,
     owner: TestUser,
     event: Value,
     response: Value,
+    roster_entry: Value,
 }
 
 impl Fixture {
@@ -110,11 +113,19 @@ impl Fixture {
         let event = app.publish_event(&owner, json!({})).await;
         app.sign(&event, json!({})).await;
         let response = app.list_responses(&owner, &event).await.remove(0);
+        let roster = app
+            .put(&build_event_path(&event, "/roster"))
+            .bearer(&owner.token)
+            .json(&json!({"entries": [{"participantName": "Ana Souza"}]}))
+            .send()
+            .await;
+        let roster_entry = roster.assert_status(200).json()["entries"][0].take();
         Self {
             app,
             owner,
             event,
             response,
+            roster_entry,
         }
     }
 
@@ -132,7 +143,8 @@ impl Fixture {
             .replace(
                 "{participantId}",
                 get_string(&self.response, "participantId"),
-            );
+            )
+            .replace("{entryId}", get_string(&self.roster_entry, "id"));
         assert!(
             !path.contains('{'),
             "Fixture has no value for a parameter of {path}"

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import useDialog from '../../hooks/useDialog';
-import {usePreviewRoster, useReplaceRoster} from '../../hooks/useRoster';
+import {usePreviewRoster, useImportRoster} from '../../hooks/useRoster';
 import {showToast} from '../../utils/toast';
 import RosterPasteStep from './RosterPasteStep';
 import RosterPreviewStep from './RosterPreviewStep';
@@ -14,19 +14,19 @@ export default function RosterImportScreen({navigation, route}) {
   const [text, setText] = useState('');
   const discardDialog = useDialog();
   const previewRoster = usePreviewRoster(eventId);
-  const replaceRoster = useReplaceRoster(eventId, {
+  const importRoster = useImportRoster(eventId, {
     onSuccess: () => showToast(t('import.done')),
   });
   const hasPreview = previewRoster.data?.entries.length > 0;
-  const isSaved = replaceRoster.isSuccess;
+  const isSaved = importRoster.isSuccess;
 
   // Back leads from the preview to the text, and asks before losing the text.
   usePreventRemove(!isSaved && (hasPreview || text.trim() !== ''), ({data}) => {
     if (!hasPreview) {
       discardDialog.open(data.action);
-    } else if (!replaceRoster.isPending) {
+    } else if (!importRoster.isPending) {
       previewRoster.reset();
-      replaceRoster.reset();
+      importRoster.reset();
     }
   });
 
@@ -41,7 +41,7 @@ export default function RosterImportScreen({navigation, route}) {
       <RosterPreviewStep
         eventId={eventId}
         preview={previewRoster.data}
-        replaceRoster={replaceRoster}
+        importRoster={importRoster}
       />
     );
   }

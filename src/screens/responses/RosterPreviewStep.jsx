@@ -13,17 +13,17 @@ import {groupByClass} from '../../documents/participants';
 import {useEvent} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import {useRoster} from '../../hooks/useRoster';
-import {listNewEntries, MAX_ROSTER_SIZE, resolveClass} from './rosterChanges';
+import {countNewEntries, MAX_ROSTER_SIZE, resolveClass} from './rosterChanges';
 import RosterPreviewList from './RosterPreviewList';
 
 const MODES = ['add', 'replace'];
 const NO_ROWS = [];
 
 /**
- * Shows what was understood of a list and saves it. `replaceRoster` is the
- * mutation of `useReplaceRoster`.
+ * Shows what was understood of a list and saves it. `importRoster` is the
+ * mutation of `useImportRoster`.
  */
-export default function RosterPreviewStep({eventId, preview, replaceRoster}) {
+export default function RosterPreviewStep({eventId, preview, importRoster}) {
   const {t} = useTranslation('responses');
   const isOnline = useIsOnline();
   const eventQuery = useEvent(eventId);
@@ -43,16 +43,22 @@ export default function RosterPreviewStep({eventId, preview, replaceRoster}) {
       })),
     [preview, classes, chosenClasses],
   );
-  const newEntries = useMemo(() => {
-    const entries = groups.flatMap(({label, participants}) =>
-      participants.map(({participantName}) => ({
-        participantName,
-        className: label,
-      })),
-    );
-    return listNewEntries(keptEntries, entries);
-  }, [groups, keptEntries]);
-  const isTooLong = keptEntries.length + newEntries.length > MAX_ROSTER_SIZE;
+  const entries = useMemo(
+    () =>
+      groups.flatMap(({label, participants}) =>
+        participants.map(({participantName}) => ({
+          participantName,
+          className: label,
+        })),
+      ),
+    [groups],
+  );
+  // An estimate from the cache. The server decides which entries are new.
+  const newEntryCount = useMemo(
+    () => countNewEntries(keptEntries, entries),
+    [keptEntries, entries],
+  );
+  const isTooLong = keptEntries.length + newEntryCount > MAX_ROSTER_SIZE;
   const hasStoredEntries = storedEntries.length > 0;
   const skippedCount = preview.skippedLines.length;
 
@@ -79,7 +85,7 @@ export default function RosterPreviewStep({eventId, preview, replaceRoster}) {
           />
           <AppText variant="secondary" color="textSecondary">
             {mode === 'add'
-              ? t('import.addEffect', {count: newEntries.length})
+              ? t('import.addEffect', {count: newEntryCount})
               : t('import.replaceEffect', {count: storedEntries.length})}
           </AppText>
         </>
@@ -89,13 +95,16 @@ export default function RosterPreviewStep({eventId, preview, replaceRoster}) {
 
   const footer = rosterQuery.data && (
     <>
-      {isTooLong && <Notice tone="danger" message={t('import.tooMany')} />}
-      <ErrorNotice error={replaceRoster.error} />
+      {isTooLong ? (
+        <Notice tone="danger" message={t('import.tooMany')} />
+      ) : (
+        <ErrorNotice error={importRoster.error} />
+      )}
       <Button
         label={t('import.save')}
-        isBusy={replaceRoster.isPending || rosterQuery.isFetching}
+        isBusy={importRoster.isPending}
         disabled={!isOnline || isTooLong}
-        onPress={() => replaceRoster.mutate([...keptEntries, ...newEntries])}
+        onPress={() => importRoster.mutate({entries, mode})}
       />
     </>
   );

@@ -19,7 +19,7 @@ import useDialog from '../../hooks/useDialog';
 import {useEvent} from '../../hooks/useEvents';
 import useIsOnline from '../../hooks/useIsOnline';
 import useRefreshControl from '../../hooks/useRefreshControl';
-import {useReplaceRoster, useRoster} from '../../hooks/useRoster';
+import {useRemoveFromRoster, useRoster} from '../../hooks/useRoster';
 import CardList from './CardList';
 import MutationDialog from './MutationDialog';
 import NameRow from './NameRow';
@@ -30,9 +30,11 @@ import {formatGroupHeading} from './waitingRows';
 const NO_ROWS = [];
 
 /** Confirms removing the `target` entry of `dialog`, or all when it has none. */
-function RemovalDialog({eventId, entries, dialog}) {
+function RemovalDialog({eventId, dialog}) {
   const {t} = useTranslation('responses');
-  const replaceRoster = useReplaceRoster(eventId, {onSuccess: dialog.close});
+  const removeFromRoster = useRemoveFromRoster(eventId, {
+    onSuccess: dialog.close,
+  });
   const {target} = dialog;
   const textKey = target ? 'roster.removeName' : 'roster.removeAll';
   return (
@@ -42,8 +44,8 @@ function RemovalDialog({eventId, entries, dialog}) {
       tone="danger"
       title={t(`${textKey}.title`)}
       message={t(`${textKey}.message`, {name: target?.participantName})}
-      mutation={replaceRoster}
-      variables={target ? entries.filter(({id}) => id !== target.id) : []}
+      mutation={removeFromRoster}
+      variables={target}
       actionLabel={t('roster.remove')}
       onClose={dialog.close}
     />
@@ -163,11 +165,7 @@ export default function RosterScreen({navigation, route}) {
           />
         )}
       </QueryState>
-      <RemovalDialog
-        eventId={eventId}
-        entries={entries}
-        dialog={removalDialog}
-      />
+      <RemovalDialog eventId={eventId} dialog={removalDialog} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import * as liveConnection from '../../services/liveConnection';
 import {device} from '../../testing/device';
 import {
   fill,
@@ -39,7 +40,6 @@ async function previewText(text) {
 }
 
 async function saveList() {
-  await screen.findByRole('button', {name: 'Save list', busy: false});
   await press('Save list');
   await screen.findByText('Class list saved');
 }
@@ -156,7 +156,7 @@ test('leaving with typed names asks first', async () => {
 test('a failed save keeps the preview', async () => {
   await openImport(await arrangeEvent());
   await previewText('João Lima');
-  await screen.findByRole('button', {name: 'Save list', busy: false});
+  await screen.findByRole('button', {name: 'Save list'});
   await server.setFault('refusal');
   await press('Save list');
   await screen.findByText(/The service is unavailable/);
@@ -177,6 +177,54 @@ test('a name can be removed', async () => {
   await pressInModal('Remove');
   await screen.findByText(/^1 name\./);
   expect(await listEntries(scenario)).toMatchObject([JOAO]);
+});
+
+describe('when another device has edited the list', () => {
+  // Without live updates, the cached list stays stale.
+  beforeEach(() => {
+    jest
+      .spyOn(liveConnection, 'openLiveConnection')
+      .mockReturnValue({reconnect() {}, close() {}});
+  });
+
+  afterEach(() => liveConnection.openLiveConnection.mockRestore());
+
+  function replaceEntries({organizer, event}, entries) {
+    return organizer.request('PUT', `/events/${event.id}/roster`, {entries});
+  }
+
+  async function openPreview(roster, text) {
+    const scenario = await arrangeEvent({roster});
+    await openRoster(scenario);
+    await press('Add names');
+    await previewText(text);
+    await screen.findByRole('radio', {name: 'Add to list'});
+    return scenario;
+  }
+
+  test('adding a name keeps the names added there', async () => {
+    const scenario = await openPreview([ANA], 'João Lima, 5B');
+    await replaceEntries(scenario, [ANA, DAVI]);
+    await saveList();
+    expect(await listEntries(scenario)).toMatchObject([ANA, DAVI, JOAO]);
+  });
+
+  test('a name removed there can be added again', async () => {
+    const scenario = await openPreview([ANA, JOAO], 'João Lima, 5B');
+    await replaceEntries(scenario, [ANA]);
+    await saveList();
+    expect(await listEntries(scenario)).toMatchObject([ANA, JOAO]);
+  });
+
+  test('removing a name keeps the names added there', async () => {
+    const scenario = await arrangeEvent({roster: [ANA]});
+    await openRoster(scenario);
+    await press('Remove Ana Souza');
+    await replaceEntries(scenario, [ANA, DAVI]);
+    await pressInModal('Remove');
+    await screen.findByText('Davi Melo');
+    expect(await listEntries(scenario)).toMatchObject([DAVI]);
+  });
 });
 
 test('the whole list can be removed', async () => {

@@ -6,10 +6,10 @@ function getEntryKey({participantName, className}) {
   return `${normalizeText(participantName)}\n${getClassKey(className)}`;
 }
 
-/** Returns the `entries` whose name and class are not among `storedEntries`. */
-export function listNewEntries(storedEntries, entries) {
+/** Counts the `entries` whose name and class are not among `storedEntries`. */
+export function countNewEntries(storedEntries, entries) {
   const storedKeys = new Set(storedEntries.map(getEntryKey));
-  return entries.filter(entry => !storedKeys.has(getEntryKey(entry)));
+  return entries.filter(entry => !storedKeys.has(getEntryKey(entry))).length;
 }
 
 /**
