@@ -26,10 +26,14 @@ export function countWaiting(event, participantList) {
     : null;
 }
 
-/** The number of `participants` who answered before the date, times or location changed. */
+/** Whether the date, times or location changed after an answer other than a decline. */
+export function needsNewSignature({hasOutdatedEventDetails, consentStatus}) {
+  return hasOutdatedEventDetails && consentStatus !== 'declined';
+}
+
+/** The number of `participants` who should sign again. */
 export function countOutdated(participants) {
-  return participants.filter(participant => participant.hasOutdatedEventDetails)
-    .length;
+  return participants.filter(needsNewSignature).length;
 }
 
 export function isPastDeadline(event, now = new Date()) {

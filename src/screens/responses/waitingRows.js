@@ -1,4 +1,5 @@
 import {groupByClass} from '../../documents/participants';
+import {needsNewSignature} from '../../utils/eventSummary';
 
 function getMatchType({rosterSuggestions}) {
   return rosterSuggestions.length > 0 ? 'suggestion' : 'unlisted';
@@ -21,7 +22,7 @@ export function listWaitingRows(participantList, hasRoster) {
   return [
     ...unansweredRosterEntries.map(entry => createRow('unanswered', entry)),
     ...participants
-      .filter(participant => participant.hasOutdatedEventDetails)
+      .filter(needsNewSignature)
       .map(participant => createRow('outdated', participant)),
     ...participants
       .filter(participant => hasRoster && participant.rosterEntryId === null)
