@@ -143,7 +143,7 @@ test('confirming a near match takes the child off the waiting list', async ({
     entries: [{participantName: 'Ana Clara de Souza'}],
   });
   await page.getByRole('link', {name: 'Waiting'}).click();
-  await page.getByRole('button', {name: 'Same child'}).click();
+  await page.getByRole('button', {name: 'Same child', exact: true}).click();
   await expect(page.getByText('Everyone has answered')).toBeVisible();
 });
 
@@ -200,6 +200,7 @@ async function visitEveryPage({page, server, organizer}, inspectPage) {
     `/account/events/${event.id}`,
     `/account/events/${event.id}?search=xyz`,
     `/account/events/${event.id}?tab=waiting`,
+    `/account/events/${event.id}?tab=outdated`,
     `/account/events/${event.id}?tab=form`,
     `/account/responses/${duplicate.id}`,
     '/account/settings#saved',

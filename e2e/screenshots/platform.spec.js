@@ -34,25 +34,37 @@ platformTest('signed out', async ({page, server, captureBoth}) => {
   await captureBoth('delete-signed-out');
 });
 
-platformTest('new account', async ({page, organizer, open, captureBoth}) => {
-  await open('/account');
-  await captureBoth('events-empty');
-  const event = await organizer.publishEvent();
-  await open(`/account/events/${event.id}`);
-  await captureBoth('event-empty');
-  await open(`/account/events/${event.id}?tab=waiting`);
-  await captureBoth('waiting-no-roster');
-  const draft = await organizer.createDraft({title: '', date: null});
-  await open(`/account/events/${draft.id}`);
-  await captureBoth('draft');
-  await open('/account/settings#saved');
-  await captureBoth('settings');
-  await open('/account/delete');
-  await submitField(page, 'confirmation_email', 'helena');
-  await captureBoth('delete');
-  await submitField(page, 'confirmation_email', organizer.user.email);
-  await captureBoth('deleted');
-});
+platformTest(
+  'new account',
+  async ({page, server, organizer, open, captureBoth}) => {
+    await open('/account');
+    await captureBoth('events-empty');
+    const event = await organizer.publishEvent();
+    await open(`/account/events/${event.id}`);
+    await captureBoth('event-empty');
+    await open(`/account/events/${event.id}?tab=waiting`);
+    await captureBoth('waiting-no-roster');
+    await organizer.request('POST', `/events/${event.id}/roster/entries`, {
+      entries: [
+        {participantName: 'João Pedro Lima'},
+        {participantName: 'Theo Dias'},
+      ],
+    });
+    await server.sign(event, {participantName: 'João Lima'});
+    await page.reload();
+    await captureBoth('waiting-suggestion');
+    const draft = await organizer.createDraft({title: '', date: null});
+    await open(`/account/events/${draft.id}`);
+    await captureBoth('draft');
+    await open('/account/settings#saved');
+    await captureBoth('settings');
+    await open('/account/delete');
+    await submitField(page, 'confirmation_email', 'helena');
+    await captureBoth('delete');
+    await submitField(page, 'confirmation_email', organizer.user.email);
+    await captureBoth('deleted');
+  },
+);
 
 platformTest(
   'long names',
@@ -71,6 +83,8 @@ platformTest(
     await captureBoth('events-long');
     await open(`/account/events/${event.id}`);
     await captureBoth('event-long');
+    await open(`/account/events/${event.id}?tab=outdated`);
+    await captureBoth('sign-again');
     await open(`/account/responses/${id}`);
     await page.locator('summary').click();
     await submitField(page, 'reason', ' ');

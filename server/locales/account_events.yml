@@ -173,6 +173,9 @@ account.waiting.suggestion:
 account.waiting.confirm:
   en: "Same child"
   pt-BR: "É a mesma criança"
+account.waiting.dismiss:
+  en: "Not the same child"
+  pt-BR: "É outra criança"
 account.waiting.no_roster.title:
   en: "See who is missing, by name"
   pt-BR: "Veja quem falta, nome por nome"
@@ -185,10 +188,19 @@ account.waiting.done.title:
 account.waiting.done.message:
   en: "Every name on the class list has a response."
   pt-BR: "Todos os nomes da lista da turma têm resposta."
-account.waiting.outdated.title:
+account.outdated.tab:
+  en: "Sign again"
+  pt-BR: "Reassinar"
+account.outdated.done.title:
+  en: "No one needs to sign again"
+  pt-BR: "Ninguém precisa assinar de novo"
+account.outdated.done.message:
+  en: "Everyone who is going signed for the current date, time and place."
+  pt-BR: "Quem vai já assinou com a data, o horário e o local atuais."
+account.outdated.title:
   en: "Should sign again"
   pt-BR: "Precisam assinar de novo"
-account.waiting.outdated.message:
+account.outdated.message:
   en: "The date, time or place changed after they signed."
   pt-BR: "A data, o horário ou o local mudou depois da assinatura."
 account.reminder.title:

@@ -46,3 +46,16 @@ export function useSetRosterEntry(eventId, callbacks) {
     ...callbacks,
   });
 }
+
+/** Takes the participant whose `rosterSuggestions` are all wrong. */
+export function useDismissSuggestions(eventId, callbacks) {
+  return useInvalidatingMutation(eventId, {
+    mutationFn: ({id, rosterSuggestions}) =>
+      participantService.dismissSuggestions(
+        eventId,
+        id,
+        rosterSuggestions.map(entry => entry.id),
+      ),
+    ...callbacks,
+  });
+}

@@ -32,3 +32,9 @@ export function setRosterEntry(eventId, participantId, rosterEntryId) {
   const url = `/events/${eventId}/participants/${participantId}/roster-entry`;
   return sendRequest({method: 'PUT', url, data: {rosterEntryId}});
 }
+
+/** Stops suggesting `rosterEntryIds` for the participant. */
+export function dismissSuggestions(eventId, participantId, rosterEntryIds) {
+  const url = `/events/${eventId}/participants/${participantId}/dismissed-suggestions`;
+  return sendRequest({method: 'POST', url, data: {rosterEntryIds}});
+}

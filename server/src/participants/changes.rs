@@ -4,6 +4,7 @@ use sqlx::SqliteConnection;
 
 use super::queries;
 use super::roster_links::link_participant;
+use super::roster_matching::MAX_SUGGESTION_COUNT;
 use crate::auth::UserId;
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::events::EventId;
@@ -62,6 +63,7 @@ pub async fn merge_participants(
         }
         queries::move_responses(connection, source_id, target_id).await?;
         queries::move_roster_link(connection, source_id, target_id).await?;
+        queries::move_dismissed_suggestions(connection, event_id, source_id, target_id).await?;
         Ok(event_id)
     };
     state
@@ -118,6 +120,33 @@ pub async fn set_roster_entry(
     state
         .database
         .write_then(link, build_notifier(state, owner_id))
+        .await?;
+    Ok(())
+}
+
+/// Stops suggesting `entry_ids` for the participant. An entry since removed is ignored.
+pub async fn dismiss_suggestions(
+    state: &AppState,
+    owner_id: UserId,
+    event_id: EventId,
+    participant_id: ParticipantId,
+    entry_ids: Vec<RosterEntryId>,
+) -> ApiResult<()> {
+    let dismiss = async move |connection: &mut SqliteConnection| {
+        get_owned_event(connection, owner_id, event_id).await?;
+        get_valid_response_ids(connection, event_id, participant_id).await?;
+        if entry_ids.len() > MAX_SUGGESTION_COUNT {
+            return Err(ApiError::field("rosterEntryIds", FieldErrorCode::TooMany));
+        }
+        for entry_id in entry_ids {
+            queries::save_dismissed_suggestion(connection, event_id, participant_id, entry_id)
+                .await?;
+        }
+        Ok(event_id)
+    };
+    state
+        .database
+        .write_then(dismiss, build_notifier(state, owner_id))
         .await?;
     Ok(())
 }

@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use sqlx::SqliteConnection;
 
 use super::identity::Identity;
-use super::queries::{self, RosterLink, ValidResponse};
+use super::queries::{self, DismissedSuggestion, RosterLink, ValidResponse};
 use super::roster_matching::{LinkDecision, MatchCandidate, RosterMatches, match_roster};
 use crate::events::EventId;
 use crate::responses::ParticipantId;
@@ -18,6 +18,7 @@ pub struct ResponseGroup {
     /// The identity of each of `responses`.
     pub identities: Vec<Identity>,
     decision: LinkDecision,
+    dismissed_entry_indexes: Vec<usize>,
 }
 
 pub struct EventParticipants {
@@ -33,8 +34,18 @@ impl EventParticipants {
         let responses = queries::list_valid_responses(connection, event_id).await?;
         let entries = roster::queries::list_entries(connection, event_id).await?;
         let links = queries::list_roster_links(connection, event_id).await?;
+        let dismissals = queries::list_dismissed_suggestions(connection, event_id).await?;
 
-        let groups = group_responses(responses, &build_decisions(&links, &entries));
+        let entry_indexes: HashMap<RosterEntryId, usize> = entries
+            .iter()
+            .enumerate()
+            .map(|(index, entry)| (entry.id, index))
+            .collect();
+        let groups = group_responses(
+            responses,
+            &build_decisions(&links, &entry_indexes),
+            group_dismissals(&dismissals, &entry_indexes),
+        );
         let entry_identities: Vec<Identity> = entries
             .iter()
             .map(|entry| Identity::new(&entry.participant_name, entry.class_name.as_deref()))
@@ -84,19 +95,15 @@ pub fn list_candidates(groups: &[ResponseGroup]) -> Vec<MatchCandidate<'_>> {
         .map(|group| MatchCandidate {
             identities: &group.identities,
             decision: group.decision,
+            dismissed_entry_indexes: &group.dismissed_entry_indexes,
         })
         .collect()
 }
 
 fn build_decisions(
     links: &[RosterLink],
-    entries: &[RosterEntry],
+    entry_indexes: &HashMap<RosterEntryId, usize>,
 ) -> HashMap<ParticipantId, LinkDecision> {
-    let entry_indexes: HashMap<RosterEntryId, usize> = entries
-        .iter()
-        .enumerate()
-        .map(|(index, entry)| (entry.id, index))
-        .collect();
     let build_decision = |link: &RosterLink| match link.roster_entry_id {
         Some(entry_id) => LinkDecision::Linked {
             entry_index: entry_indexes[&entry_id],
@@ -109,9 +116,25 @@ fn build_decisions(
         .collect()
 }
 
+/// Returns the indexes of each participant's dismissed entries.
+fn group_dismissals(
+    dismissals: &[DismissedSuggestion],
+    entry_indexes: &HashMap<RosterEntryId, usize>,
+) -> HashMap<ParticipantId, Vec<usize>> {
+    let mut groups: HashMap<ParticipantId, Vec<usize>> = HashMap::new();
+    for dismissal in dismissals {
+        groups
+            .entry(dismissal.participant_id)
+            .or_default()
+            .push(entry_indexes[&dismissal.roster_entry_id]);
+    }
+    groups
+}
+
 fn group_responses(
     responses: Vec<ValidResponse>,
     decisions: &HashMap<ParticipantId, LinkDecision>,
+    mut dismissals: HashMap<ParticipantId, Vec<usize>>,
 ) -> Vec<ResponseGroup> {
     let mut groups = Vec::new();
     let mut group_indexes = HashMap::new();
@@ -126,6 +149,7 @@ fn group_responses(
                     .get(&id)
                     .copied()
                     .unwrap_or(LinkDecision::Undecided),
+                dismissed_entry_indexes: dismissals.remove(&id).unwrap_or_default(),
             });
             groups.len() - 1
         });

@@ -16,7 +16,9 @@ mod similar_names;
 
 use sqlx::SqliteConnection;
 
-pub use self::changes::{merge_participants, select_response, set_roster_entry, split_response};
+pub use self::changes::{
+    dismiss_suggestions, merge_participants, select_response, set_roster_entry, split_response,
+};
 pub use self::consent::{ConflictKind, ConsentStatus};
 use self::event_participants::EventParticipants;
 pub use self::model::{

@@ -26,6 +26,11 @@ pub struct RosterLink {
     pub roster_entry_id: Option<RosterEntryId>,
 }
 
+pub struct DismissedSuggestion {
+    pub participant_id: ParticipantId,
+    pub roster_entry_id: RosterEntryId,
+}
+
 /// Returns the responses, newest first.
 pub async fn list_valid_responses(
     connection: &mut SqliteConnection,
@@ -205,6 +210,57 @@ pub async fn move_roster_link(
     sqlx::query!(
         "DELETE FROM roster_links WHERE participant_id = ?",
         source_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn list_dismissed_suggestions(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+) -> sqlx::Result<Vec<DismissedSuggestion>> {
+    sqlx::query_as!(
+        DismissedSuggestion,
+        r#"SELECT participant_id AS "participant_id: _", roster_entry_id AS "roster_entry_id: _"
+        FROM dismissed_suggestions WHERE event_id = ?"#,
+        event_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Stores nothing when the event's roster does not have `entry_id`.
+pub async fn save_dismissed_suggestion(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+    participant_id: ParticipantId,
+    entry_id: RosterEntryId,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT OR IGNORE INTO dismissed_suggestions (roster_entry_id, participant_id, event_id)
+        SELECT id, ?, event_id FROM roster_entries WHERE id = ? AND event_id = ?",
+        participant_id,
+        entry_id,
+        event_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn move_dismissed_suggestions(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+    source_id: ParticipantId,
+    target_id: ParticipantId,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE OR REPLACE dismissed_suggestions SET participant_id = ?
+        WHERE event_id = ? AND participant_id = ?",
+        target_id,
+        event_id,
+        source_id,
     )
     .execute(connection)
     .await?;

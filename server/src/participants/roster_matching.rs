@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use super::identity::{CurrentClasses, Identity};
 use super::similar_names::SimilarNameIndex;
 
-const MAX_SUGGESTION_COUNT: usize = 5;
+pub const MAX_SUGGESTION_COUNT: usize = 5;
 
 #[derive(Clone, Copy, PartialEq)]
 pub enum LinkDecision {
@@ -18,6 +18,14 @@ pub struct MatchCandidate<'a> {
     /// Every spelling among the participant's valid responses.
     pub identities: &'a [Identity],
     pub decision: LinkDecision,
+    /// The entries that, according to the organizer, are other children.
+    pub dismissed_entry_indexes: &'a [usize],
+}
+
+impl MatchCandidate<'_> {
+    fn is_dismissed(&self, entry_index: usize) -> bool {
+        self.dismissed_entry_indexes.contains(&entry_index)
+    }
 }
 
 pub struct RosterMatches {
@@ -90,6 +98,7 @@ impl RosterMatches {
                         .filter(|&index| is_class_match(&identity.class, &entries[index].class)),
                 );
             }
+            fitting_entries.retain(|&index| !participant.is_dismissed(index));
             fitting_entries.sort_unstable();
             fitting_entries.dedup();
             for &entry_index in &fitting_entries {
@@ -119,8 +128,9 @@ impl RosterMatches {
             let mut suggestions = Vec::new();
             for identity in participant.identities {
                 suggestions.extend(name_index.find_similar(&identity.name, |index| {
-                    classes.may_share_class(identity, &entries[index])
-                        || identity.name == entries[index].name
+                    let is_plausible = classes.may_share_class(identity, &entries[index])
+                        || identity.name == entries[index].name;
+                    is_plausible && !participant.is_dismissed(index)
                 }));
             }
             suggestions.sort_unstable_by_key(|&index| (self.is_answered[index], index));

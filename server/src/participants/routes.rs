@@ -22,6 +22,7 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(merge_participants))
         .routes(routes!(split_response))
         .routes(routes!(set_roster_entry))
+        .routes(routes!(dismiss_suggestions))
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -42,6 +43,13 @@ struct MergeInput {
 struct RosterLinkInput {
     /// Null unlinks the participant.
     roster_entry_id: Option<RosterEntryId>,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct DismissalInput {
+    /// At most five. An id that the roster does not have is ignored.
+    roster_entry_ids: Vec<RosterEntryId>,
 }
 
 /// List the participants and the roster entries without an answer
@@ -131,5 +139,27 @@ async fn set_roster_entry(
 ) -> ApiResult<NoContent> {
     let entry_id = input.roster_entry_id;
     super::set_roster_entry(&state, user.id, event_id, participant_id, entry_id).await?;
+    Ok(NoContent)
+}
+
+/// Dismiss a participant's roster suggestions
+///
+/// The entries are no longer suggested for the participant or matched to it. They can still be
+/// linked.
+#[utoipa::path(
+    post, path = "/events/{id}/participants/{participantId}/dismissed-suggestions",
+    tag = "participants",
+    params(("id" = EventId, Path), ("participantId" = ParticipantId, Path)),
+    request_body = DismissalInput,
+    responses((status = NO_CONTENT)),
+)]
+async fn dismiss_suggestions(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path((event_id, participant_id)): Path<(EventId, ParticipantId)>,
+    Json(input): Json<DismissalInput>,
+) -> ApiResult<NoContent> {
+    let entry_ids = input.roster_entry_ids;
+    super::dismiss_suggestions(&state, user.id, event_id, participant_id, entry_ids).await?;
     Ok(NoContent)
 }

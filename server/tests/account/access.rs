@@ -4,7 +4,7 @@ use crate::support::TestApp;
 use crate::support::trip::Trip;
 
 /// Returns the path of each page of the trip, and of each form that changes it.
-async fn list_trip_paths(trip: &Trip) -> ([String; 4], [String; 5]) {
+async fn list_trip_paths(trip: &Trip) -> ([String; 4], [String; 6]) {
     let response_path = format!("/account/responses/{}", trip.authorize("João Lima").await);
     let pages = [
         trip.build_page_path(""),
@@ -16,6 +16,7 @@ async fn list_trip_paths(trip: &Trip) -> ([String; 4], [String; 5]) {
         trip.build_page_path("/close"),
         trip.build_page_path("/reopen"),
         trip.build_page_path("/roster-link"),
+        trip.build_page_path("/dismissed-suggestions"),
         format!("{response_path}/void"),
         format!("{response_path}/selection"),
     ];

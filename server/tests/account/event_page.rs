@@ -1,5 +1,6 @@
 use serde_json::json;
 
+use crate::support::get_string;
 use crate::support::trip::{CAR, Trip};
 
 /// Returns a trip with one response of each kind.
@@ -45,6 +46,17 @@ async fn search_and_filters_select_rows() {
             "{query}"
         );
     }
+}
+
+#[tokio::test]
+async fn transport_options_that_differ_only_in_punctuation_filter_apart() {
+    let trip = Trip::publish().await;
+    trip.edit(json!({"transportOptions": ["Van", "Van*"]}))
+        .await;
+    trip.sign("João Lima", json!({"transport": "Van"})).await;
+    trip.sign("Ana Souza", json!({"transport": "Van*"})).await;
+    let response = trip.open_event_page("?transport=Van*").await;
+    assert_eq!(response.list_row_links(), ["Ana Souza"]);
 }
 
 #[tokio::test]
@@ -176,11 +188,54 @@ async fn the_waiting_tab_names_only_those_without_an_answer() {
 }
 
 #[tokio::test]
-async fn the_waiting_tab_names_who_should_sign_again() {
+async fn a_suggestion_can_be_dismissed_from_the_waiting_tab() {
     let trip = Trip::publish().await;
-    trip.authorize("João Lima").await;
-    trip.edit(json!({"location": "Aquário"})).await;
-    trip.open_event_page("?tab=waiting")
+    let entries = trip.paste_roster("Ana Clara de Souza").await;
+    let response_id = trip.authorize("Ana Souza").await;
+    let participant = trip.get_participant(&response_id).await;
+    let fields = [
+        ("participant_id", get_string(&participant, "id")),
+        ("entry_id", get_string(&entries[0], "id")),
+    ];
+    trip.submit_form(&trip.build_page_path("/dismissed-suggestions"), &fields)
         .await
-        .assert_contains(&["Should sign again", "João Lima"]);
+        .assert_redirect(&trip.build_page_path("?tab=waiting#tabs"));
+
+    let response = trip.open_event_page("?tab=waiting").await;
+    response.assert_contains(&["Ana Clara de Souza"]);
+    assert!(!response.text().contains("May have answered"));
+}
+
+/// Returns a trip that moved after João's authorization and Érica's decline. Zeca has not answered.
+async fn publish_moved_trip() -> Trip {
+    let trip = Trip::publish().await;
+    trip.paste_roster("João Lima\nÉrica Luz\nZeca Dias").await;
+    trip.authorize("João Lima").await;
+    trip.decline("Érica Luz").await;
+    trip.edit(json!({"location": "Aquário"})).await;
+    trip
+}
+
+#[tokio::test]
+async fn the_waiting_tab_lists_as_many_names_as_it_counts() {
+    let trip = publish_moved_trip().await;
+    let response = trip.open_event_page("?tab=waiting").await;
+    response.assert_contains(&[r#"Waiting <span class="tab-count">1<"#, "Zeca Dias"]);
+    assert_eq!(response.text().matches(r#"<li class="person">"#).count(), 1);
+}
+
+#[tokio::test]
+async fn the_sign_again_tab_lists_as_many_names_as_it_counts() {
+    let trip = publish_moved_trip().await;
+    let response = trip.open_event_page("?tab=outdated").await;
+    response.assert_contains(&[r#"Sign again <span class="tab-count">1<"#, "João Lima"]);
+    assert_eq!(response.text().matches(r#"<li class="person">"#).count(), 1);
+}
+
+#[tokio::test]
+async fn the_sign_again_tab_says_when_it_is_empty() {
+    let trip = Trip::publish().await;
+    trip.open_event_page("?tab=outdated")
+        .await
+        .assert_contains(&["No one needs to sign again"]);
 }

@@ -1,9 +1,11 @@
 mod consent;
 mod corrections;
 mod csv_export;
+mod dismissed_suggestions;
 mod merging;
 mod ownership;
 mod roster;
+mod roster_editing;
 mod roster_matching;
 mod signed_forms;
 #[path = "../support/mod.rs"]

@@ -31,6 +31,21 @@ async fn another_organizer_gets_404_from_every_route() {
         ),
         (
             Method::POST,
+            format!("{event}/roster/entries"),
+            json!({"entries": []}),
+        ),
+        (
+            Method::DELETE,
+            format!("{event}/roster/entries/{}", get_string(&entries[0], "id")),
+            json!({}),
+        ),
+        (
+            Method::POST,
+            format!("{participant}/dismissed-suggestions"),
+            json!({"rosterEntryIds": [entries[0]["id"]]}),
+        ),
+        (
+            Method::POST,
             format!("{event}/roster/preview"),
             json!({"text": "Ana"}),
         ),

@@ -35,6 +35,7 @@ export default function RosterLinkSection({
       <ListCard>
         {participant.rosterSuggestions.length > 0 && (
           <RosterSuggestions
+            eventId={eventId}
             participant={participant}
             unansweredEntries={unansweredEntries}
             rosterLink={rosterLink}

@@ -6,13 +6,15 @@ import Button from '../../components/Button';
 import useIsOnline from '../../hooks/useIsOnline';
 import {createStyles} from '../../theme';
 import {formatParticipant} from '../../utils/formatting';
+import DismissSuggestionsLink from './DismissSuggestionsLink';
 import {formatGuardians} from './names';
 
 /**
- * A button for each roster entry that `participant` may be. `rosterLink` is the
- * mutation of `useRosterLink`.
+ * A button for each roster entry that `participant` may be, and a link for none
+ * of them. `rosterLink` is the mutation of `useRosterLink`.
  */
 export default function RosterSuggestions({
+  eventId,
   participant,
   unansweredEntries,
   rosterLink,
@@ -58,11 +60,16 @@ export default function RosterSuggestions({
           )}
         </View>
       ))}
+      <DismissSuggestionsLink
+        key={participant.id}
+        eventId={eventId}
+        participant={participant}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  container: {gap: 10, paddingVertical: 14},
+  container: {gap: 10, paddingTop: 14, paddingBottom: spacing.sm},
   suggestion: {gap: spacing.xs},
 }));

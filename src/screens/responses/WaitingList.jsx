@@ -46,6 +46,7 @@ export default function WaitingList({
     if (type === 'suggestion') {
       return (
         <RosterSuggestions
+          eventId={eventId}
           participant={subject}
           unansweredEntries={unansweredEntries}
           rosterLink={rosterLink}

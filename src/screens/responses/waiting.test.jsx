@@ -93,6 +93,15 @@ test('after the date moves, earlier signers are marked and listed', async () => 
   await expectNames(['5B (2)', 'Davi Melo', 'João Lima'], HEADINGS_AND_NAMES);
 });
 
+test('a family that declined is not asked to sign again', async () => {
+  const responses = [JOAO, {...DAVI, authorized: false}];
+  const {organizer, event} = await arrangeEvent({responses});
+  await organizer.updateEvent(event, {date: getFutureDate(37)});
+  await openResponses({organizer, event});
+  await press('Sign again (1)', 'tab');
+  await expectNames(['5B (1)', 'João Lima'], HEADINGS_AND_NAMES);
+});
+
 test('the Waiting tab keeps the count of Event detail after the date moves', async () => {
   const {organizer, event} = await arrangeEvent({
     roster: ROSTER,
@@ -136,6 +145,29 @@ test('a name that fits two entries shows both', async () => {
   expect(await screen.findAllByRole('button', {name: /^It is/})).toHaveLength(
     2,
   );
+});
+
+test.each([
+  ['Not the same child', [ANA]],
+  ['None of these', [ANA, {...ANA, participantName: 'Ana Beatriz Souza'}]],
+])('"%s" moves the answer to those off the list', async (label, roster) => {
+  const responses = [{participantName: 'Ana Souza', className: '4A'}];
+  await openWaiting(await arrangeEvent({roster, responses}));
+  await press(label);
+  await screen.findByText('Answered, but not on your list');
+  expect(screen.queryByText('Names to confirm')).toBeNull();
+});
+
+test('a dismissed name can still be chosen from the class list', async () => {
+  const responses = [{participantName: 'Ana Souza', className: '4A'}];
+  const scenario = await arrangeEvent({roster: [ANA], responses});
+  await openWaiting(scenario);
+  await press('Not the same child');
+  await press(/Ana Souza · 4A/);
+  await press(/Choose from the class list/);
+  await press(/Ana Clara de Souza/);
+  await screen.findByRole('button', {name: 'Unlink'});
+  expect(await listParticipants(scenario)).toMatchObject([ANA]);
 });
 
 test('a nickname can be linked to any unanswered name', async () => {

@@ -129,7 +129,10 @@
   }
 }
 
-.suggestion .button {
+.suggestion-actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
   margin-top: 6px;
 }
 

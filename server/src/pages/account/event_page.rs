@@ -1,4 +1,4 @@
-//! An event's page: its summary, link and counts above one of three tabs.
+//! An event's page: its summary, link and counts above one of its tabs.
 
 use askama::Template;
 use axum::extract::State;
@@ -33,6 +33,10 @@ pub fn routes() -> Router<AppState> {
             "/account/events/{id}/roster-link",
             post(confirm_roster_match),
         )
+        .route(
+            "/account/events/{id}/dismissed-suggestions",
+            post(dismiss_roster_match),
+        )
 }
 
 #[derive(Clone, Copy, Default, PartialEq, Deserialize)]
@@ -41,6 +45,7 @@ enum Tab {
     #[default]
     Responses,
     Waiting,
+    Outdated,
     Form,
 }
 
@@ -142,7 +147,7 @@ async fn show_event(
     let list = participants::list_participants(&mut snapshot, &record).await?;
     let responses = match tab {
         Tab::Responses => list_responses(&mut snapshot, event_id).await?,
-        Tab::Waiting | Tab::Form => Vec::new(),
+        Tab::Waiting | Tab::Outdated | Tab::Form => Vec::new(),
     };
     drop(snapshot);
 
@@ -188,8 +193,21 @@ async fn confirm_roster_match(
         Some(input.entry_id),
     )
     .await?;
-    Ok(Redirect::to(&format!(
-        "{}?tab=waiting#tabs",
-        build_event_path(event_id)
-    )))
+    Ok(redirect_to_waiting_tab(event_id))
+}
+
+async fn dismiss_roster_match(
+    State(state): State<AppState>,
+    Organizer(user): Organizer,
+    Path(event_id): Path<EventId>,
+    Form(input): Form<RosterMatchInput>,
+) -> ApiResult<Redirect> {
+    let entry_ids = vec![input.entry_id];
+    participants::dismiss_suggestions(&state, user.id, event_id, input.participant_id, entry_ids)
+        .await?;
+    Ok(redirect_to_waiting_tab(event_id))
+}
+
+fn redirect_to_waiting_tab(event_id: EventId) -> Redirect {
+    Redirect::to(&format!("{}?tab=waiting#tabs", build_event_path(event_id)))
 }

@@ -31,7 +31,7 @@
       <li>{{ page.translate_count("account.check.others", other_count) }}</li>
       {%- endif %}
       {%- if outdated_count > 0 %}
-      <li><a href="{{ path }}?tab=waiting#tabs">{{ page.translate_count("account.check.outdated", outdated_count) }}</a></li>
+      <li><a href="{{ path }}?tab=outdated#tabs">{{ page.translate_count("account.check.outdated", outdated_count) }}</a></li>
       {%- endif %}
     </ul>
   </div>

@@ -37,11 +37,16 @@
 <nav class="tabs" id="tabs" data-live aria-label="{{ page.translate("account.event.tabs") }}">
   <a class="chip" href="{{ path }}#tabs"{% if tab == Tab::Responses %} aria-current="page"{% endif %}>{{ page.translate("account.responses.title") }} <span class="tab-count">{{ event.record.counts.response_count }}</span></a>
   <a class="chip" href="{{ path }}?tab=waiting#tabs"{% if tab == Tab::Waiting %} aria-current="page"{% endif %}>{{ page.translate("account.waiting.title") }}{% if let Some(count) = self.count_waiting() %} <span class="tab-count">{{ count }}</span>{% endif %}</a>
+  {%- let outdated_count = self.count_outdated() %}
+  {%- if outdated_count > 0 || tab == Tab::Outdated %}
+  <a class="chip" href="{{ path }}?tab=outdated#tabs"{% if tab == Tab::Outdated %} aria-current="page"{% endif %}>{{ page.translate("account.outdated.tab") }} <span class="tab-count">{{ outdated_count }}</span></a>
+  {%- endif %}
   <a class="chip" href="{{ path }}?tab=form#tabs"{% if tab == Tab::Form %} aria-current="page"{% endif %}>{{ page.translate("account.form.title") }}</a>
 </nav>
 {%- match tab %}
 {%- when Tab::Responses %}{% include "account/event/responses.html" %}
 {%- when Tab::Waiting %}{% include "account/event/waiting.html" %}
+{%- when Tab::Outdated %}{% include "account/event/outdated.html" %}
 {%- when Tab::Form %}{% include "account/event/form.html" %}
 {%- endmatch %}
 {%- endif %}

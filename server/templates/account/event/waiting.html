@@ -2,7 +2,6 @@
 {% import "account/components.html" as parts %}
 
 {%- let unanswered = self::group_unanswered(list) %}
-{%- let outdated = self::group_outdated(list) %}
 <div class="stack stack-loose" id="waiting" data-live>
   <section class="card stack">
     {%- if event.record.roster_count == 0 %}
@@ -21,12 +20,16 @@
         <div class="row-main">
           {{ member.entry.participant_name }}
           {%- if let Some(participant) = member.suggestion %}
-          <form class="suggestion" method="post" action="{{ path }}/roster-link">
-            <input type="hidden" name="participant_id" value="{{ participant.id }}">
-            <input type="hidden" name="entry_id" value="{{ member.entry.id }}">
-            <p class="secondary-text">{{ page.translate_with("account.waiting.suggestion", "name", participant.participant_name.as_str()) }}</p>
-            <button class="button button-secondary button-small">{{ page.translate("account.waiting.confirm") }}</button>
-          </form>
+          <p class="secondary-text">{{ page.translate_with("account.waiting.suggestion", "name", participant.participant_name.as_str()) }}</p>
+          <div class="suggestion-actions">
+            {%- for (action, label_key) in [("roster-link", "account.waiting.confirm"), ("dismissed-suggestions", "account.waiting.dismiss")] %}
+            <form method="post" action="{{ path }}/{{ action }}">
+              <input type="hidden" name="participant_id" value="{{ participant.id }}">
+              <input type="hidden" name="entry_id" value="{{ member.entry.id }}">
+              <button class="button button-secondary button-small">{{ page.translate(label_key) }}</button>
+            </form>
+            {%- endfor %}
+          </div>
           {%- endif %}
         </div>
       </li>
@@ -35,24 +38,6 @@
     {%- endfor %}
     {%- endif %}
   </section>
-
-  {%- if !outdated.is_empty() %}
-  <section class="card stack">
-    <div>
-      <h2 class="panel-title">{{ page.translate("account.waiting.outdated.title") }}</h2>
-      <p class="secondary-text">{{ page.translate("account.waiting.outdated.message") }}</p>
-    </div>
-    {%- for group in outdated %}
-    {%- if let Some(class_name) = group.class_name %}<h3 class="class-title">{{ class_name }} <span class="badge">{{ group.members.len() }}</span></h3>
-    {%- else if !loop.first %}<h3 class="class-title">{{ page.translate("account.waiting.no_class") }}</h3>{% endif %}
-    <ul class="name-grid">
-      {%- for participant in group.members %}
-      <li class="person"><span class="avatar" aria-hidden="true">{{ page.format_initials(participant.participant_name) }}</span>{{ participant.participant_name }}</li>
-      {%- endfor %}
-    </ul>
-    {%- endfor %}
-  </section>
-  {%- endif %}
 
   {%- if let Some(reminder) = self.build_reminder() %}
   <section class="card stack reminder">
