@@ -144,7 +144,7 @@ async fn an_invalid_field_is_named_and_stores_nothing() {
 async fn an_invalid_list_item_is_named_by_its_index() {
     let (app, organizer) = start_with_organizer().await;
     let question = build_question("Alergias", "text", json!([]));
-    let choice = |options| json!([build_question("Camiseta", "choice", options)]);
+    let build_choice = |options| json!([build_question("Camiseta", "choice", options)]);
     let cases = [
         ("transportOptions.1", json!(["Van", " "]), "required"),
         ("transportOptions.0", json!(["a".repeat(41)]), "too_long"),
@@ -164,17 +164,17 @@ async fn an_invalid_list_item_is_named_by_its_index() {
         ),
         (
             "questions.0.options",
-            choice(json!(["P"])),
+            build_choice(json!(["P"])),
             "too_few_options",
         ),
         (
             "questions.0.options",
-            choice(json!(build_labels(21))),
+            build_choice(json!(build_labels(21))),
             "too_many",
         ),
         (
             "questions.0.options.1",
-            choice(json!(["P", "P"])),
+            build_choice(json!(["P", "P"])),
             "duplicate",
         ),
     ];

@@ -7,6 +7,7 @@ mod counts;
 mod deletion;
 mod drafts;
 mod editing;
+mod erasure;
 mod evidence;
 mod form_rules;
 mod listing;
@@ -26,15 +27,30 @@ mod voiding;
 use serde_json::{Value, json};
 use support::{TestApp, TestRequest, TestResponse, TestUser, build_invitation_jpeg, get_string};
 
+const ORGANIZER_EMAIL: &str = "helena@escola.example";
+const PARTICIPANT_NAME: &str = "Zuleika Quaresma";
+
 async fn start_with_organizer() -> (TestApp, TestUser) {
     let app = TestApp::start().await;
-    let organizer = app.sign_in("helena@escola.example").await;
+    let organizer = app.sign_in(ORGANIZER_EMAIL).await;
     (app, organizer)
 }
 
 async fn start_with_open_event() -> (TestApp, TestUser, Value) {
     let (app, organizer) = start_with_organizer().await;
     let event = app.publish_event(&organizer, json!({})).await;
+    (app, organizer, event)
+}
+
+/// Returns an open event with an invitation and one response for `PARTICIPANT_NAME`.
+async fn start_with_signed_event() -> (TestApp, TestUser, Value) {
+    let (app, organizer) = start_with_organizer().await;
+    let key = upload_invitation(&app, &organizer).await;
+    let event = app
+        .publish_event(&organizer, json!({"inviteImageKey": key}))
+        .await;
+    app.sign(&event, json!({"participantName": PARTICIPANT_NAME}))
+        .await;
     (app, organizer, event)
 }
 

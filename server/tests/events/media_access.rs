@@ -1,11 +1,13 @@
 use chrono::TimeDelta;
 use image::{ImageFormat, Rgb, RgbImage};
+use podeir_server::jobs::run_maintenance;
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
-use serde_json::json;
+use serde_json::{Value, json};
 
 use crate::support::{
-    build_event_input, build_invitation_jpeg, build_signature_png, encode_image, get_string,
+    TestApp, TestUser, build_event_input, build_invitation_jpeg, build_signature_png, encode_image,
+    get_string,
 };
 use crate::{get_media, start_with_open_event, start_with_organizer, upload_invitation};
 
@@ -147,28 +149,53 @@ async fn the_preview_of_a_large_invitation_is_under_300_kilobytes() {
     );
 }
 
-#[tokio::test]
-async fn an_invitation_attaches_once_and_only_for_its_uploader_within_an_hour() {
-    let (app, organizer, event) = start_with_open_event().await;
-    let other_organizer = app.sign_in("rui@escola.example").await;
-    let expired_key = upload_invitation(&app, &organizer).await;
-    app.clock.advance(TimeDelta::hours(1));
-    let attached_key = upload_invitation(&app, &organizer).await;
-    app.create_draft(&organizer, json!({"inviteImageKey": attached_key}))
-        .await;
-    let foreign_key = upload_invitation(&app, &other_organizer).await;
-    let signature_key = app.prepare_submission(&event, json!({})).await["signatureKey"].take();
+async fn assert_invitation_refused(app: &TestApp, user: &TestUser, key: &Value) {
+    let input = build_event_input(json!({"inviteImageKey": key}));
+    let request = app.post("/events").bearer(&user.token).json(&input);
 
-    for key in [expired_key, attached_key, foreign_key, signature_key] {
-        let input = build_event_input(json!({"inviteImageKey": key}));
-        let reply = app
-            .post("/events")
-            .bearer(&organizer.token)
-            .json(&input)
-            .send()
-            .await;
-        reply.assert_field_error("inviteImageKey", "invalid_media");
-    }
+    request
+        .send()
+        .await
+        .assert_field_error("inviteImageKey", "invalid_media");
+}
+
+#[tokio::test]
+async fn an_invitation_upload_expires_after_an_hour() {
+    let (app, organizer) = start_with_organizer().await;
+    let key = upload_invitation(&app, &organizer).await;
+
+    app.clock.advance(TimeDelta::hours(1));
+
+    assert_invitation_refused(&app, &organizer, &key).await;
+}
+
+#[tokio::test]
+async fn an_invitation_attaches_only_once() {
+    let (app, organizer) = start_with_organizer().await;
+    let key = upload_invitation(&app, &organizer).await;
+
+    app.create_draft(&organizer, json!({"inviteImageKey": key}))
+        .await;
+
+    assert_invitation_refused(&app, &organizer, &key).await;
+}
+
+#[tokio::test]
+async fn an_invitation_attaches_only_for_its_uploader() {
+    let (app, organizer) = start_with_organizer().await;
+
+    let key = upload_invitation(&app, &app.sign_in("rui@escola.example").await).await;
+
+    assert_invitation_refused(&app, &organizer, &key).await;
+}
+
+#[tokio::test]
+async fn a_signature_cannot_serve_as_an_invitation() {
+    let (app, organizer, event) = start_with_open_event().await;
+
+    let submission = app.prepare_submission(&event, json!({})).await;
+
+    assert_invitation_refused(&app, &organizer, &submission["signatureKey"]).await;
 }
 
 #[tokio::test]
@@ -222,9 +249,8 @@ async fn a_duplicate_keeps_its_invitation_when_the_original_is_erased() {
     app.delete_event(&organizer, &event)
         .await
         .assert_status(204);
-    podeir_server::media::erase_expired_media(&app.state)
-        .await
-        .unwrap();
+    run_maintenance(app.state.clone()).await.unwrap();
+    assert_eq!(app.count_rows("media").await, 1);
 
     let reply = get_media(&app, &copy["inviteImageKey"])
         .bearer(&organizer.token)

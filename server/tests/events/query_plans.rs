@@ -27,11 +27,16 @@ fn read_checked_queries() -> Vec<String> {
         .collect()
 }
 
-fn is_large_scan(step: &str) -> bool {
-    let table = step
+/// A plan step names a table by the alias that `query` gives it, if any.
+fn is_large_scan(step: &str, query: &str) -> bool {
+    let Some(name) = step
         .strip_prefix("SCAN ")
-        .and_then(|rest| rest.split(' ').next());
-    table.is_some_and(|table| LARGE_TABLES.contains(&table)) && step != ERASURE_SCAN
+        .and_then(|rest| rest.split(' ').next())
+    else {
+        return false;
+    };
+    let is_scanned = |table: &&str| *table == name || query.contains(&format!("{table} AS {name}"));
+    LARGE_TABLES.iter().any(is_scanned) && step != ERASURE_SCAN
 }
 
 #[tokio::test]
@@ -45,7 +50,7 @@ async fn no_query_scans_the_rows_of_other_events() {
         let explain = sqlx::raw_sql(AssertSqlSafe(format!("EXPLAIN QUERY PLAN {query}")));
         for row in explain.fetch_all(&mut *connection).await.unwrap() {
             let step: &str = row.get("detail");
-            assert!(!is_large_scan(step), "{step} in {query}");
+            assert!(!is_large_scan(step, &query), "{step} in {query}");
         }
     }
 }

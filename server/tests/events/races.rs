@@ -1,95 +1,146 @@
-//! Submissions sent at the same time as a change to their event.
+//! Submissions that race a change of their event. Each is either stored with a receipt, or refused
+//! and not stored.
+
+use std::sync::Arc;
 
 use futures_util::future::join_all;
 use podeir_server::events::erase_deleted_events;
 use podeir_server::extractors::ClientAddress;
+use podeir_server::jobs::run_maintenance;
 use podeir_server::media::{UploadTarget, store_upload};
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestResponse, build_signature_png};
-use crate::{collect_field, start_with_open_event};
+use crate::start_with_open_event;
+use crate::support::{TestApp, TestResponse, TestUser, build_signature_png, get_string};
 
-const SUBMISSION_COUNT: usize = 20;
+const SUBMISSION_COUNT: usize = 40;
+const SUBMISSIONS_PER_CLIENT: usize = 5;
 
-/// Starts `change` amid the submissions, asserts that each is either accepted or refused with
-/// `refusal_status`, and returns the number accepted.
-async fn submit_during(
-    app: &TestApp,
-    event: &Value,
-    change: impl Future<Output = TestResponse>,
-    refusal_status: u16,
-) -> usize {
-    let submissions =
-        join_all((0..SUBMISSION_COUNT).map(|_| app.prepare_submission(event, json!({})))).await;
-    let (early, late) = submissions.split_at(SUBMISSION_COUNT / 2);
-    let submit_at_once = join_all(
-        early
-            .iter()
-            .map(|submission| app.post_submission(event, submission)),
-    );
-    let submit_in_turn = async {
-        let mut replies = Vec::new();
-        for submission in late {
-            replies.push(app.post_submission(event, submission).await);
+struct Race {
+    app: Arc<TestApp>,
+    user: TestUser,
+    event: Value,
+}
+
+impl Race {
+    async fn prepare() -> Self {
+        let (app, user, event) = start_with_open_event().await;
+        Self {
+            app: Arc::new(app),
+            user,
+            event,
         }
-        replies
+    }
+
+    /// Runs `change` in the middle of parallel submissions, and returns their sorted receipt
+    /// numbers. Every submission without a receipt must have `refusal_status` as its status.
+    async fn submit_during(
+        &self,
+        change: impl Future<Output = TestResponse>,
+        refusal_status: u16,
+    ) -> Vec<String> {
+        let mut submissions = Vec::new();
+        for index in 0..SUBMISSION_COUNT {
+            let overrides = json!({"participantName": format!("Aluno {index}")});
+            submissions.push(self.app.prepare_submission(&self.event, overrides).await);
+        }
+        // Each client submits in sequence, and the change starts once one receipt exists.
+        let mut updates = self.app.subscribe(&self.user).messages;
+        let clients = submissions.chunks(SUBMISSIONS_PER_CLIENT).map(|chunk| {
+            let (app, event, chunk) = (self.app.clone(), self.event.clone(), chunk.to_vec());
+            tokio::spawn(async move {
+                let mut responses = Vec::new();
+                for submission in &chunk {
+                    responses.push(app.post_submission(&event, submission).await);
+                }
+                responses
+            })
+        });
+        let clients = join_all(clients);
+        updates.recv().await;
+        let change_response = change.await;
+        assert!(
+            change_response.status.is_success(),
+            "{}",
+            change_response.text()
+        );
+
+        let mut receipt_numbers = Vec::new();
+        for response in clients.await.into_iter().flat_map(Result::unwrap) {
+            if response.status == 201 {
+                receipt_numbers.push(get_string(&response.json(), "receiptNo").to_owned());
+            } else {
+                response.assert_status(refusal_status);
+            }
+        }
+        receipt_numbers.sort();
+        receipt_numbers
+    }
+
+    async fn assert_stored_responses(&self, expected_receipt_numbers: &[String]) {
+        let responses = self.app.list_responses(&self.user, &self.event).await;
+        let mut receipt_numbers: Vec<_> = responses
+            .iter()
+            .map(|row| get_string(row, "receiptNo"))
+            .collect();
+        receipt_numbers.sort();
+        assert_eq!(receipt_numbers, expected_receipt_numbers);
+        assert!(responses.iter().all(|row| row["termsVersion"] == 1));
+        assert_eq!(
+            self.app.reload_event(&self.user, &self.event).await["responseCount"],
+            responses.len()
+        );
+    }
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn no_response_is_stored_after_the_event_closes() {
+    let race = Race::prepare().await;
+    let mut count_at_closing = Value::Null;
+    let close_event = async {
+        let response = race
+            .app
+            .post_event_action(&race.user, &race.event, "close")
+            .await;
+        count_at_closing = response.json()["responseCount"].take();
+        response
     };
 
-    let (early_replies, change_reply, late_replies) =
-        tokio::join!(submit_at_once, change, submit_in_turn);
+    let receipt_numbers = race.submit_during(close_event, 409).await;
 
-    assert!(change_reply.status.is_success(), "{}", change_reply.text());
-    let replies = early_replies.into_iter().chain(late_replies);
-    let (accepted, refused): (Vec<_>, Vec<_>) = replies.partition(|reply| reply.status == 201);
-    for reply in refused {
-        reply.assert_status(refusal_status);
+    race.assert_stored_responses(&receipt_numbers).await;
+    assert_eq!(count_at_closing, receipt_numbers.len());
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn no_response_is_stored_under_terms_that_its_signer_did_not_see() {
+    let race = Race::prepare().await;
+    let move_date = race
+        .app
+        .put_event(&race.user, &race.event, json!({"date": "2027-05-21"}));
+
+    let receipt_numbers = race.submit_during(move_date, 412).await;
+
+    race.assert_stored_responses(&receipt_numbers).await;
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn no_response_or_upload_remains_after_the_event_is_deleted() {
+    let race = Race::prepare().await;
+
+    race.submit_during(race.app.delete_event(&race.user, &race.event), 404)
+        .await;
+
+    erase_deleted_events(&race.app.state).await.unwrap();
+    assert_eq!(race.app.count_rows("responses").await, 0);
+    run_maintenance(race.app.state.clone()).await.unwrap();
+    for table in ["events", "media", "media_contents"] {
+        assert_eq!(race.app.count_rows(table).await, 0, "{table}");
     }
-    accepted.len()
-}
-
-#[tokio::test(flavor = "multi_thread")]
-async fn closing_keeps_exactly_the_responses_that_got_a_receipt() {
-    let (app, organizer, event) = start_with_open_event().await;
-
-    let closing = app.post_event_action(&organizer, &event, "close");
-    let receipt_count = submit_during(&app, &event, closing, 409).await;
-
-    assert_eq!(
-        app.list_responses(&organizer, &event).await.len(),
-        receipt_count
-    );
-    assert_eq!(
-        app.reload_event(&organizer, &event).await["responseCount"],
-        receipt_count
-    );
-}
-
-#[tokio::test(flavor = "multi_thread")]
-async fn an_edit_never_gives_a_response_terms_that_it_did_not_see() {
-    let (app, organizer, event) = start_with_open_event().await;
-
-    let edit = app.put_event(&organizer, &event, json!({"date": "2027-05-21"}));
-    let receipt_count = submit_during(&app, &event, edit, 412).await;
-
-    let responses = app.list_responses(&organizer, &event).await;
-    assert_eq!(
-        collect_field(&responses, "termsVersion"),
-        json!(vec![1; receipt_count])
-    );
-}
-
-#[tokio::test(flavor = "multi_thread")]
-async fn a_deletion_leaves_no_response_behind() {
-    let (app, organizer, event) = start_with_open_event().await;
-
-    submit_during(&app, &event, app.delete_event(&organizer, &event), 404).await;
-    erase_deleted_events(&app.state).await.unwrap();
-
-    assert_eq!(app.count_rows("responses").await, 0);
 }
 
 #[tokio::test]
-async fn an_upload_that_outlasts_its_event_is_not_found() {
+async fn an_upload_that_finishes_after_its_event_is_erased_is_not_found() {
     let (app, organizer, event) = start_with_open_event().await;
     let target = UploadTarget::Signature(serde_json::from_value(event["id"].clone()).unwrap());
     app.delete_event(&organizer, &event)

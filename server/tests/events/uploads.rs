@@ -7,7 +7,7 @@ use crate::support::{
     TestApp, TestResponse, TestUser, build_invitation_jpeg, build_signature_png, encode_image,
     get_string,
 };
-use crate::{start_with_open_event, start_with_organizer};
+use crate::{ORGANIZER_EMAIL, start_with_open_event, start_with_organizer};
 
 const MAX_SIGNATURE_BYTES: usize = 256 * 1024;
 const MAX_INVITATION_BYTES: usize = 2 * 1024 * 1024;
@@ -36,7 +36,7 @@ async fn start_with_one_megabyte_used(
     configure: fn(&mut UploadQuotaConfig),
 ) -> (TestApp, TestUser, Value) {
     let app = TestApp::start_with_config(|config| configure(&mut config.upload_quotas)).await;
-    let organizer = app.sign_in("helena@escola.example").await;
+    let organizer = app.sign_in(ORGANIZER_EMAIL).await;
     let event = app.publish_event(&organizer, json!({})).await;
     for _ in 0..4 {
         post_large_signature(&app, &event, "192.0.2.1")
@@ -256,7 +256,7 @@ async fn attached_uploads_use_no_quota() {
     let app =
         TestApp::start_with_config(|config| config.upload_quotas.unattached_megabytes_total = 1)
             .await;
-    let organizer = app.sign_in("helena@escola.example").await;
+    let organizer = app.sign_in(ORGANIZER_EMAIL).await;
     let event = app.publish_event(&organizer, json!({})).await;
 
     for _ in 0..5 {

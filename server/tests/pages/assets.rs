@@ -3,7 +3,7 @@ use podeir_server::pages::AssetManifest;
 use crate::support::TestApp;
 
 #[tokio::test]
-async fn a_hashed_asset_is_cached_for_good() {
+async fn a_hashed_asset_is_cached_as_immutable() {
     let app = TestApp::start().await;
 
     let response = app.get("/assets/base-TEST.css").send().await;

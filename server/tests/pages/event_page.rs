@@ -59,7 +59,10 @@ async fn no_translation_key_shows_in_either_language_or_kind() {
     for kind in ["permission", "waiver"] {
         let event = publish_event(&app, json!({"kind": kind, "questions": questions})).await;
         for language in ["en", "pt-BR"] {
-            let html = get_page(&app, &event, language).await.text();
+            let html = get_page(&app, &event, language)
+                .await
+                .assert_status(200)
+                .text();
             for key_prefix in [">form.", "\"form.", ";form.", ">pages.", "\"pages."] {
                 assert!(
                     !html.contains(key_prefix),
@@ -238,10 +241,22 @@ async fn the_page_allows_only_its_own_scripts_and_styles() {
 }
 
 #[tokio::test]
-async fn the_page_is_revalidated_unindexed_and_without_cookies() {
+async fn the_page_is_revalidated() {
     let response = render_event(json!({})).await;
 
     assert_eq!(response.header("cache-control"), "no-cache");
+}
+
+#[tokio::test]
+async fn the_page_is_not_indexed() {
+    let response = render_event(json!({})).await;
+
     assert_eq!(response.header("x-robots-tag"), "noindex");
+}
+
+#[tokio::test]
+async fn the_page_sets_no_cookie() {
+    let response = render_event(json!({})).await;
+
     assert!(!response.headers.contains_key("set-cookie"));
 }

@@ -125,13 +125,16 @@ async fn the_copy_is_never_cached() {
     let receipt = app.sign(&event, json!({})).await;
 
     assert_eq!(
-        get_copy(&app, &receipt).await.header("cache-control"),
+        get_copy(&app, &receipt)
+            .await
+            .assert_status(200)
+            .header("cache-control"),
         "no-store"
     );
 }
 
 #[tokio::test]
-async fn the_receipt_number_opens_nothing() {
+async fn the_receipt_number_is_not_a_receipt_token() {
     let (app, _, event) = start_with_event(json!({})).await;
     let receipt = app.sign(&event, json!({})).await;
 
@@ -140,7 +143,7 @@ async fn the_receipt_number_opens_nothing() {
 }
 
 #[tokio::test]
-async fn the_copy_goes_with_its_event() {
+async fn the_copy_of_a_deleted_event_is_not_found() {
     let (app, user, event) = start_with_event(json!({})).await;
     let receipt = app.sign(&event, json!({})).await;
     app.delete_event(&user, &event).await;

@@ -2,30 +2,14 @@ use podeir_server::events::erase_deleted_events;
 use serde_json::json;
 
 use crate::sign_in::EMAIL;
-use crate::support::{TestApp, TestResponse, TestUser, get_string};
-
-async fn put_display_name(app: &TestApp, user: &TestUser, name: &str) -> TestResponse {
-    app.put("/me")
-        .bearer(&user.token)
-        .json(&json!({"displayName": name}))
-        .send()
-        .await
-}
-
-pub async fn delete_account(app: &TestApp, user: &TestUser, confirmation: &str) -> TestResponse {
-    let request = app.delete("/me").bearer(&user.token);
-    request
-        .json(&json!({"confirmationEmail": confirmation}))
-        .send()
-        .await
-}
+use crate::support::{TestApp, get_string};
 
 #[tokio::test]
 async fn the_display_name_is_stored_without_extra_spaces() {
     let app = TestApp::start().await;
     let user = app.sign_in(EMAIL).await;
 
-    put_display_name(&app, &user, "  Conceição   D'Ávila ")
+    app.put_display_name(&user, "  Conceição   D'Ávila ")
         .await
         .assert_status(200);
 
@@ -38,7 +22,7 @@ async fn the_display_name_has_2_to_100_characters() {
     let app = TestApp::start().await;
     let user = app.sign_in(EMAIL).await;
 
-    put_display_name(&app, &user, &"é".repeat(100))
+    app.put_display_name(&user, &"é".repeat(100))
         .await
         .assert_status(200);
     for (name, expected_code) in [
@@ -46,7 +30,7 @@ async fn the_display_name_has_2_to_100_characters() {
         ("é", "too_short"),
         (&"é".repeat(101), "too_long"),
     ] {
-        put_display_name(&app, &user, name)
+        app.put_display_name(&user, name)
             .await
             .assert_field_error("displayName", expected_code);
     }
@@ -57,7 +41,7 @@ async fn deletion_needs_the_accounts_own_address() {
     let app = TestApp::start().await;
     let user = app.sign_in(EMAIL).await;
 
-    let response = delete_account(&app, &user, "ana@example.com").await;
+    let response = app.delete_account(&user, "ana@example.com").await;
 
     response.assert_field_error("confirmationEmail", "email_mismatch");
     assert_eq!(app.count_rows("users").await, 1);
@@ -68,7 +52,7 @@ async fn deletion_ends_every_session() {
     let app = TestApp::start().await;
     let (phone, laptop) = (app.sign_in(EMAIL).await, app.sign_in(EMAIL).await);
 
-    delete_account(&app, &phone, " Marta@Example.com")
+    app.delete_account(&phone, " Marta@Example.com")
         .await
         .assert_status(204);
 
@@ -91,7 +75,7 @@ async fn deletion_removes_the_accounts_events_and_no_others() {
     app.sign(&deleted_event, json!({})).await;
     app.sign(&kept_event, json!({})).await;
 
-    delete_account(&app, &marta, EMAIL).await.assert_status(204);
+    app.delete_account(&marta, EMAIL).await.assert_status(204);
 
     let path = format!("/public/events/{}", get_string(&deleted_event, "code"));
     app.get(&path).send().await.assert_error(404, "not_found");

@@ -3,9 +3,7 @@
 use podeir_server::jobs::run_maintenance;
 use serde_json::{Value, json};
 
-use crate::account::delete_account;
 use crate::sign_in::EMAIL;
-use crate::storage_failures::execute_on_writer;
 use crate::support::{TestApp, build_event_path};
 
 /// Names as they are displayed and as they are indexed, the phone, the title and the roster.
@@ -77,7 +75,7 @@ async fn a_deleted_account_leaves_no_name_and_no_address() {
     let app = TestApp::start().await;
     create_personal_event(&app).await;
 
-    delete_account(&app, &app.sign_in(EMAIL).await, EMAIL)
+    app.delete_account(&app.sign_in(EMAIL).await, EMAIL)
         .await
         .assert_status(204);
 
@@ -109,7 +107,7 @@ async fn an_erased_response_leaves_only_its_event() {
 /// every row leave one.
 async fn delete_event_leaving_copies(app: &TestApp) {
     let event = create_personal_event(app).await;
-    execute_on_writer(app, "PRAGMA secure_delete = OFF").await;
+    app.execute_on_writer("PRAGMA secure_delete = OFF").await;
     app.delete_event(&app.sign_in(EMAIL).await, &event)
         .await
         .assert_status(204);
@@ -128,7 +126,7 @@ async fn stray_copies_of_deleted_rows_are_removed_once() {
 async fn a_name_removed_from_the_roster_leaves_no_stray_copy() {
     let app = TestApp::start().await;
     let event = create_personal_event(&app).await;
-    execute_on_writer(&app, "PRAGMA secure_delete = OFF").await;
+    app.execute_on_writer("PRAGMA secure_delete = OFF").await;
 
     app.put(&build_event_path(&event, "/roster"))
         .bearer(&app.sign_in(EMAIL).await.token)
@@ -152,7 +150,7 @@ async fn an_expired_signature_upload_leaves_no_stray_copy() {
         .await;
     app.prepare_submission(&event, json!({})).await;
     assert!(app.is_on_disk(PNG_MARKER));
-    execute_on_writer(&app, "PRAGMA secure_delete = OFF").await;
+    app.execute_on_writer("PRAGMA secure_delete = OFF").await;
 
     app.clock.advance(chrono::TimeDelta::hours(1));
     run_maintenance(app.state.clone()).await.unwrap();
@@ -163,11 +161,8 @@ async fn an_expired_signature_upload_leaves_no_stray_copy() {
 #[tokio::test]
 async fn a_large_database_is_rebuilt_only_at_night() {
     let app = TestApp::start().await;
-    execute_on_writer(
-        &app,
-        "CREATE TABLE padding AS SELECT zeroblob(33 * 1024 * 1024)",
-    )
-    .await;
+    app.execute_on_writer("CREATE TABLE padding AS SELECT zeroblob(33 * 1024 * 1024)")
+        .await;
     delete_event_leaving_copies(&app).await;
 
     run_maintenance(app.state.clone()).await.unwrap();
@@ -178,7 +173,7 @@ async fn a_large_database_is_rebuilt_only_at_night() {
 }
 
 #[tokio::test]
-async fn a_checkpoint_that_a_reader_blocks_is_reported_and_made_up_for() {
+async fn a_checkpoint_that_a_reader_blocks_fails_and_succeeds_on_the_next_run() {
     let app = TestApp::start().await;
     let event = create_personal_event(&app).await;
     let mut snapshot = app.state.database.begin_snapshot().await.unwrap();

@@ -9,7 +9,6 @@ mod backups;
 mod erasure;
 mod migrations;
 mod openapi;
-mod races;
 mod rate_limits;
 mod requests;
 mod sessions;

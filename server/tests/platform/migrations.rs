@@ -28,7 +28,7 @@ async fn open_first_release_database() -> TestApp {
 }
 
 #[tokio::test]
-async fn a_database_of_the_first_release_opens_whole() {
+async fn a_database_of_the_first_release_migrates_without_data_loss() {
     let app = open_first_release_database().await;
     let user = app.sign_in(EMAIL).await;
     let get = async |path: &str| app.get(path).bearer(&user.token).send().await;

@@ -8,6 +8,6 @@ async fn the_committed_document_is_current() {
 
     assert!(
         served_document == std::fs::read_to_string("openapi.json").unwrap(),
-        "openapi.json is stale; in server/, run: cargo run -q -- openapi > openapi.json",
+        "openapi.json is stale; run npm run generate:api",
     );
 }

@@ -4,7 +4,7 @@ use chrono::TimeDelta;
 use podeir_server::auth::{BrowserUser, build_session_cookie};
 use podeir_server::jobs::run_maintenance;
 
-use crate::sign_in::{EMAIL, HOME_ADDRESS, guess_wrongly, obtain_code};
+use crate::sign_in::{CLIENT_ADDRESS, EMAIL, obtain_code, post_wrong_guesses};
 use crate::support::{PUBLIC_URL, TestApp};
 
 async fn is_cookie_accepted(method: Method, headers: &[(&str, &str)]) -> bool {
@@ -97,13 +97,13 @@ async fn the_json_api_does_not_accept_the_cookie() {
 }
 
 #[tokio::test]
-async fn the_cookie_counts_on_requests_from_the_own_origin() {
+async fn the_cookie_is_accepted_on_same_origin_requests() {
     assert!(is_cookie_accepted(Method::POST, &[("origin", PUBLIC_URL)]).await);
     assert!(is_cookie_accepted(Method::POST, &[("sec-fetch-site", "same-origin")]).await);
 }
 
 #[tokio::test]
-async fn the_cookie_counts_on_a_link_followed_from_another_site() {
+async fn the_cookie_is_accepted_on_a_cross_site_navigation() {
     let headers = [
         ("sec-fetch-site", "cross-site"),
         ("sec-fetch-dest", "document"),
@@ -113,7 +113,7 @@ async fn the_cookie_counts_on_a_link_followed_from_another_site() {
 }
 
 #[tokio::test]
-async fn the_cookie_does_not_count_on_other_requests() {
+async fn the_cookie_is_refused_on_other_requests() {
     let image_headers = [("sec-fetch-site", "same-site"), ("sec-fetch-dest", "image")];
 
     assert!(!is_cookie_accepted(Method::GET, &image_headers).await);
@@ -143,8 +143,8 @@ async fn maintenance_deletes_expired_credentials_and_keeps_current_ones() {
     for elapsed in [TimeDelta::zero(), TimeDelta::days(90)] {
         app.clock.advance(elapsed);
         app.sign_in(EMAIL).await;
-        let code = obtain_code(&app, EMAIL, HOME_ADDRESS).await;
-        guess_wrongly(&app, &code, 1, HOME_ADDRESS).await;
+        let code = obtain_code(&app, EMAIL, CLIENT_ADDRESS).await;
+        post_wrong_guesses(&app, &code, 1, CLIENT_ADDRESS).await;
     }
 
     run_maintenance(app.state.clone()).await.unwrap();

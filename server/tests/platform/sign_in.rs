@@ -4,7 +4,7 @@ use serde_json::json;
 use crate::support::{TestApp, TestResponse, get_string};
 
 pub const EMAIL: &str = "marta@example.com";
-pub const HOME_ADDRESS: &str = "192.0.2.1";
+pub const CLIENT_ADDRESS: &str = "192.0.2.1";
 
 pub async fn post_code_request(app: &TestApp, email: &str, address: &str) -> TestResponse {
     let request = app.post("/auth/code/request").from_address(address);
@@ -27,7 +27,7 @@ pub async fn obtain_code(app: &TestApp, email: &str, address: &str) -> String {
 }
 
 /// Guesses `guess_count` codes that differ from `code`.
-pub async fn guess_wrongly(app: &TestApp, code: &str, guess_count: usize, address: &str) {
+pub async fn post_wrong_guesses(app: &TestApp, code: &str, guess_count: usize, address: &str) {
     let wrong_code = if code == "000000" { "000001" } else { "000000" };
     for _ in 0..guess_count {
         post_guess(app, EMAIL, wrong_code, address)
@@ -38,19 +38,19 @@ pub async fn guess_wrongly(app: &TestApp, code: &str, guess_count: usize, addres
 
 async fn start_with_code() -> (TestApp, String) {
     let app = TestApp::start().await;
-    let code = obtain_code(&app, EMAIL, HOME_ADDRESS).await;
+    let code = obtain_code(&app, EMAIL, CLIENT_ADDRESS).await;
     (app, code)
 }
 
-async fn guess(app: &TestApp, code: &str) -> TestResponse {
-    post_guess(app, EMAIL, code, HOME_ADDRESS).await
+async fn verify_code(app: &TestApp, code: &str) -> TestResponse {
+    post_guess(app, EMAIL, code, CLIENT_ADDRESS).await
 }
 
 #[tokio::test]
 async fn the_mailed_code_gives_a_session_of_a_new_account() {
     let (app, code) = start_with_code().await;
 
-    let session = guess(&app, &code).await.assert_status(200).json();
+    let session = verify_code(&app, &code).await.assert_status(200).json();
 
     let user = app
         .get("/me")
@@ -69,9 +69,9 @@ async fn the_mailed_code_gives_a_session_of_a_new_account() {
 async fn spellings_of_one_address_are_one_account() {
     let app = TestApp::start().await;
     let user = app.sign_in(EMAIL).await;
-    let code = obtain_code(&app, "\u{200B}Marta@Example.com ", HOME_ADDRESS).await;
+    let code = obtain_code(&app, "\u{200B}Marta@Example.com ", CLIENT_ADDRESS).await;
 
-    let session = guess(&app, &code).await.assert_status(200).json();
+    let session = verify_code(&app, &code).await.assert_status(200).json();
 
     assert_eq!(session["user"]["id"], json!(user.id));
 }
@@ -81,20 +81,20 @@ async fn a_code_keeps_its_leading_zeros() {
     let (app, mut code) = start_with_code().await;
     while !code.starts_with('0') {
         app.clock.advance(TimeDelta::hours(1));
-        code = obtain_code(&app, EMAIL, HOME_ADDRESS).await;
+        code = obtain_code(&app, EMAIL, CLIENT_ADDRESS).await;
     }
 
-    guess(&app, &code[1..])
+    verify_code(&app, &code[1..])
         .await
         .assert_field_error("code", "invalid_code");
-    guess(&app, &code).await.assert_status(200);
+    verify_code(&app, &code).await.assert_status(200);
 }
 
 #[tokio::test]
 async fn a_pasted_code_may_contain_spaces() {
     let (app, code) = start_with_code().await;
 
-    guess(&app, &format!(" {} {}\n", &code[..3], &code[3..]))
+    verify_code(&app, &format!(" {} {}\n", &code[..3], &code[3..]))
         .await
         .assert_status(200);
 }
@@ -115,7 +115,7 @@ async fn an_invalid_address_is_refused_and_stores_nothing() {
         ("marta@example.com\r\nBcc: ana@example.com", "invalid_email"),
         (&long_email, "too_long"),
     ] {
-        post_code_request(&app, email, HOME_ADDRESS)
+        post_code_request(&app, email, CLIENT_ADDRESS)
             .await
             .assert_field_error("email", expected_code);
     }
@@ -127,8 +127,8 @@ async fn the_reply_is_the_same_for_known_and_unknown_addresses() {
     let app = TestApp::start().await;
     app.sign_in(EMAIL).await;
 
-    let known = post_code_request(&app, EMAIL, HOME_ADDRESS).await;
-    let unknown = post_code_request(&app, "nova@example.com", HOME_ADDRESS).await;
+    let known = post_code_request(&app, EMAIL, CLIENT_ADDRESS).await;
+    let unknown = post_code_request(&app, "nova@example.com", CLIENT_ADDRESS).await;
 
     assert_eq!(
         (known.status, known.headers, known.body),
@@ -140,7 +140,7 @@ async fn the_reply_is_the_same_for_known_and_unknown_addresses() {
 async fn a_code_works_once() {
     let (app, code) = start_with_code().await;
 
-    let (first, second) = tokio::join!(guess(&app, &code), guess(&app, &code));
+    let (first, second) = tokio::join!(verify_code(&app, &code), verify_code(&app, &code));
 
     first.assert_status(200);
     second.assert_field_error("code", "invalid_code");
@@ -151,7 +151,7 @@ async fn a_code_works_until_its_tenth_minute() {
     let (app, code) = start_with_code().await;
     app.clock.advance(TimeDelta::seconds(599));
 
-    guess(&app, &code).await.assert_status(200);
+    verify_code(&app, &code).await.assert_status(200);
 }
 
 #[tokio::test]
@@ -159,7 +159,7 @@ async fn a_code_expires_after_ten_minutes() {
     let (app, code) = start_with_code().await;
     app.clock.advance(TimeDelta::minutes(10));
 
-    guess(&app, &code)
+    verify_code(&app, &code)
         .await
         .assert_field_error("code", "invalid_code");
 }
@@ -167,17 +167,17 @@ async fn a_code_expires_after_ten_minutes() {
 #[tokio::test]
 async fn the_fifth_guess_may_be_the_right_one() {
     let (app, code) = start_with_code().await;
-    guess_wrongly(&app, &code, 4, HOME_ADDRESS).await;
+    post_wrong_guesses(&app, &code, 4, CLIENT_ADDRESS).await;
 
-    guess(&app, &code).await.assert_status(200);
+    verify_code(&app, &code).await.assert_status(200);
 }
 
 #[tokio::test]
 async fn five_wrong_guesses_disable_the_right_code() {
     let (app, code) = start_with_code().await;
-    guess_wrongly(&app, &code, 5, HOME_ADDRESS).await;
+    post_wrong_guesses(&app, &code, 5, CLIENT_ADDRESS).await;
 
-    guess(&app, &code)
+    verify_code(&app, &code)
         .await
         .assert_field_error("code", "invalid_code");
 }
@@ -186,19 +186,18 @@ async fn five_wrong_guesses_disable_the_right_code() {
 async fn a_new_code_replaces_the_earlier_one() {
     let (app, earlier_code) = start_with_code().await;
     app.clock.advance(TimeDelta::minutes(1));
-    let new_code = obtain_code(&app, EMAIL, HOME_ADDRESS).await;
-    guess(&app, &new_code).await.assert_status(200);
-
-    guess(&app, &earlier_code)
+    let new_code = obtain_code(&app, EMAIL, CLIENT_ADDRESS).await;
+    verify_code(&app, &earlier_code)
         .await
         .assert_field_error("code", "invalid_code");
+    verify_code(&app, &new_code).await.assert_status(200);
 }
 
 #[tokio::test]
-async fn a_code_does_not_open_another_address() {
+async fn a_code_is_invalid_for_another_email() {
     let (app, code) = start_with_code().await;
 
-    let response = post_guess(&app, "ana@example.com", &code, HOME_ADDRESS).await;
+    let response = post_guess(&app, "ana@example.com", &code, CLIENT_ADDRESS).await;
 
     response.assert_field_error("code", "invalid_code");
 }

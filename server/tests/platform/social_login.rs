@@ -234,7 +234,7 @@ async fn an_exchange_code_expires_after_a_minute() {
 }
 
 #[tokio::test]
-async fn an_exchange_code_is_useless_without_the_verifier() {
+async fn an_exchange_code_is_refused_with_another_verifier() {
     let app = start_with_provider().await;
     let return_url = log_in(&app, ALLOW).await;
 

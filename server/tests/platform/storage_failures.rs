@@ -4,14 +4,6 @@ use sqlx::{Connection, SqliteConnection};
 use crate::sign_in::EMAIL;
 use crate::support::TestApp;
 
-pub async fn execute_on_writer(app: &TestApp, statement: &'static str) {
-    let write = app
-        .state
-        .database
-        .write(async move |connection| Ok(sqlx::query(statement).execute(connection).await?));
-    write.await.unwrap();
-}
-
 #[tokio::test]
 async fn a_full_disk_gives_an_error_and_never_a_receipt() {
     let app = TestApp::start().await;
@@ -22,7 +14,7 @@ async fn a_full_disk_gives_an_error_and_never_a_receipt() {
         submissions.push(app.prepare_submission(&event, json!({})).await);
     }
     // SQLite raises the limit to the current size, and then reports a full disk.
-    execute_on_writer(&app, "PRAGMA max_page_count = 1").await;
+    app.execute_on_writer("PRAGMA max_page_count = 1").await;
 
     let mut receipt_count = 0;
     for submission in &submissions {
@@ -48,7 +40,7 @@ async fn a_locked_database_gives_an_error_and_the_retry_succeeds() {
         .publish_event(&app.sign_in(EMAIL).await, json!({}))
         .await;
     let submission = app.prepare_submission(&event, json!({})).await;
-    execute_on_writer(&app, "PRAGMA busy_timeout = 0").await;
+    app.execute_on_writer("PRAGMA busy_timeout = 0").await;
     let mut other_connection = SqliteConnection::connect(app.state.database.url())
         .await
         .unwrap();

@@ -5,7 +5,6 @@ use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::tungstenite::client::IntoClientRequest;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
-use crate::account::delete_account;
 use crate::sign_in::EMAIL;
 use crate::support::{PUBLIC_URL, TestApp, TestUser};
 
@@ -117,7 +116,7 @@ async fn an_invalid_token_closes_with_4401() {
 }
 
 #[tokio::test]
-async fn an_unavailable_database_does_not_look_like_an_ended_session() {
+async fn an_unavailable_database_closes_with_1013() {
     let (app, user) = start_with_user().await;
     app.state.database.close().await;
 
@@ -152,7 +151,7 @@ async fn deleting_the_account_closes_its_sockets() {
     let (app, user) = start_with_user().await;
     let mut socket = Socket::connect_until_ready(&app, &user).await;
 
-    delete_account(&app, &app.sign_in(EMAIL).await, EMAIL).await;
+    app.delete_account(&app.sign_in(EMAIL).await, EMAIL).await;
 
     assert_eq!(socket.receive_close_code().await, 4401);
 }
@@ -199,7 +198,7 @@ async fn a_socket_that_falls_behind_is_dropped_without_ending_its_session() {
 }
 
 #[tokio::test]
-async fn the_cookie_authenticates_a_socket_of_the_own_pages() {
+async fn the_cookie_authenticates_a_same_origin_socket() {
     let (app, user) = start_with_user().await;
 
     let mut socket =

@@ -129,7 +129,7 @@ async fn a_failed_commit_fails_its_whole_batch_and_runs_no_after_commit_action()
 }
 
 #[tokio::test]
-async fn the_after_commit_action_runs_when_the_caller_is_gone() {
+async fn the_after_commit_action_runs_when_the_caller_is_cancelled() {
     let app = TestApp::start().await;
     let (sender, receiver) = oneshot::channel();
 

@@ -97,7 +97,7 @@ async fn run_main_job(directory: &TempDir) -> MainJob {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn a_signed_form_is_still_there_after_a_restart() {
+async fn a_signed_form_persists_across_a_restart() {
     let directory = TempDir::new().unwrap();
     let MainJob {
         token,

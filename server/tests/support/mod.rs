@@ -24,6 +24,7 @@ use podeir_server::database::Database;
 use podeir_server::router::build_router;
 use podeir_server::state::AppState;
 use podeir_server::websocket::Subscription;
+use serde_json::json;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 
@@ -129,6 +130,20 @@ impl TestApp {
         }
     }
 
+    pub async fn put_display_name(&self, user: &TestUser, name: &str) -> TestResponse {
+        let request = self.put("/me").bearer(&user.token);
+        request.json(&json!({"displayName": name})).send().await
+    }
+
+    pub async fn delete_account(&self, user: &TestUser, confirmation_email: &str) -> TestResponse {
+        let body = json!({"confirmationEmail": confirmation_email});
+        self.delete("/me")
+            .bearer(&user.token)
+            .json(&body)
+            .send()
+            .await
+    }
+
     /// Receives what a socket of `user` would. A message is queued before its request returns, so
     /// `messages.try_recv()` needs no waiting.
     pub fn subscribe(&self, user: &TestUser) -> Subscription {
@@ -170,6 +185,13 @@ impl TestApp {
 
     pub fn delete(&self, path: &str) -> TestRequest {
         self.request(Method::DELETE, path)
+    }
+
+    pub async fn execute_on_writer(&self, statement: &'static str) {
+        let database = &self.state.database;
+        let write = database
+            .write(async move |connection| Ok(sqlx::query(statement).execute(connection).await?));
+        write.await.unwrap();
     }
 
     /// Counts the rows of `table`.

@@ -6,7 +6,7 @@ use podeir_server::clock::Clock;
 use podeir_server::mail::{DeliveryError, Mail, MailTransport};
 use tokio::sync::mpsc;
 
-/// Stands still at Monday 2027-05-03, 09:00 in São Paulo, until a test moves it.
+/// Fixed at Monday 2027-05-03, 09:00 in São Paulo, until a test sets or advances it.
 pub struct TestClock(Mutex<DateTime<Utc>>);
 
 impl Default for TestClock {
