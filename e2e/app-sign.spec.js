@@ -1,6 +1,6 @@
 import {AppForm} from './support/appForm';
 import {drawStroke, findSeriousViolations, setOffline} from './support/browser';
-import {test as baseTest, expect} from './support/fixtures';
+import {test as baseTest, expect, getSampleEvent} from './support/fixtures';
 
 const RECEIPT_NUMBER = /^\w{4}-\w{4}-\w{4}$/;
 
@@ -45,8 +45,7 @@ test.describe('sample account', () => {
     organizer,
     form,
   }) => {
-    const {events} = await organizer.request('GET', '/events');
-    const event = events.find(({code}) => code === 'K7P2QX');
+    const event = await getSampleEvent(organizer);
     await openApp();
     await form.openCode('K7P2QX');
     await form.fillUntilReview({
@@ -215,13 +214,13 @@ test('Retry after a timeout stores one response', async ({
   await form.sign();
   await page.clock.install();
   // The server stores the submission, and its reply never reaches the app.
-  const storage = new Promise(resolve =>
+  const serverReply = new Promise(resolve =>
     page.route('**/responses', route => route.fetch().then(resolve), {
       times: 1,
     }),
   );
   await form.press('sign:signature.submit');
-  await storage;
+  await serverReply;
   await page.clock.fastForward(15000);
   await expect(form.getText('sign:submitErrors.timeout')).toBeVisible();
   await form.press('retry');

@@ -1,7 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {getFutureDate} from '../src/testing/apiClient';
 import {buildTerms, listStudentNames} from '../src/testing/documentData';
-import {splitIntoChunks} from '../src/utils/chunks';
 import {findSeriousViolations} from './support/browser';
 import {
   chooseDocument,
@@ -17,7 +15,7 @@ import {
   sliceText,
 } from './support/pdf';
 
-// The dev entry is unoptimized, so 500 signatures can outlast the default timeout.
+// The dev entry is unoptimized, so 500 signatures can exceed the default timeout.
 const EXPORT_TIMEOUT_MS = 90000;
 
 const test = appTest.extend({
@@ -76,11 +74,10 @@ for (const formCount of [1, 30, 500]) {
     page.setDefaultTimeout(EXPORT_TIMEOUT_MS);
     const event = await organizer.publishEvent({description: buildTerms(5000)});
     const names = listStudentNames(formCount);
-    for (const batch of splitIntoChunks([...names].reverse(), 25)) {
-      await Promise.all(
-        batch.map(participantName => server.sign(event, {participantName})),
-      );
-    }
+    await server.signAll(
+      event,
+      names.map(participantName => ({participantName})).reverse(),
+    );
 
     const {pageCount, paperSize, pages} = await exportPdf(event, 'signedForms');
 
@@ -92,7 +89,7 @@ for (const formCount of [1, 30, 500]) {
   });
 }
 
-test('a signature enters the PDF as one JPEG at its full resolution', async ({
+test('a signature is embedded in the PDF as one JPEG at its full resolution', async ({
   server,
   organizer,
   exportPdf,
@@ -183,14 +180,9 @@ test('a roster of 30 with a misspelt, a conflicting and a paper answer gives the
     participantName: 'Cecília Araújo',
     authorized: false,
   });
-  await request('POST', '/responses', {
-    id: randomUUID(),
+  await organizer.recordPaperAnswer(event, {
     participantName: 'Rafaela Uchoa',
-    className: '5B',
     guardianName: 'Sílvia Uchoa',
-    transport: 'School bus',
-    authorized: true,
-    answers: {},
   });
   const {participants} = await request('GET', '/participants');
   const misspelt = participants.find(

@@ -11,7 +11,7 @@ test.beforeEach(({page, t}) => {
 });
 
 async function getOnlyEvent(organizer) {
-  const {events} = await organizer.request('GET', '/events');
+  const events = await organizer.listEvents();
   expect(events).toHaveLength(1);
   return events[0];
 }

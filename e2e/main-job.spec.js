@@ -26,7 +26,7 @@ async function expectSignedResponse(page, receiptNumber) {
   ).toBeVisible();
 }
 
-test('an organizer publishes, a guardian signs in a browser, and the response outlives a restart', async ({
+test('an organizer publishes, a guardian signs in a browser, and the response persists across a restart', async ({
   page,
   browser,
   previewUrl,
@@ -88,7 +88,7 @@ test('an organizer publishes, a guardian signs in a browser, and the response ou
     await expectSignedResponse(page, receiptNumber);
   });
 
-  await test.step('all of it is there after both restart', async () => {
+  await test.step('the count and the response persist after the app and the server restart', async () => {
     await server.stop();
     server = await startServer({port: new URL(server.url).port, previewUrl});
     // Without its offline cache, the app can show only what the server kept.

@@ -31,10 +31,14 @@ test('a request that gets no reply ends in Retry', async ({
   openApp,
   organizer,
 }) => {
+  await page.clock.install();
   await server.setFault('timeout');
+  const request = page.waitForRequest(`${server.url}/events`);
   await openApp({organizer});
+  await request;
   await expect(page.getByRole('progressbar')).toBeVisible();
-  await expect(page.getByText(/took too long/)).toBeVisible({timeout: 60000});
+  await page.clock.fastForward(15000);
+  await expect(page.getByText(/took too long/)).toBeVisible();
   await server.setFault('none');
   await page.getByRole('button', {name: 'Retry'}).click();
   await expect(page.getByText('No events yet')).toBeVisible();

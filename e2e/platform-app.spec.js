@@ -20,7 +20,7 @@ test('a response voided on the web lowers the count of an event created in the a
   await editor.submit('editor:publish');
   await editor.getButton('back').click();
 
-  const {events} = await organizer.request('GET', '/events');
+  const events = await organizer.listEvents();
   await server.sign(events[0]);
   await server.sign(events[0], {participantName: 'Ana Souza'});
   await expect(getAppText('2 answered')).toBeVisible();

@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {findSeriousViolations} from './support/browser';
-import {expect, test} from './support/fixtures';
+import {expect, getSampleEvent, test} from './support/fixtures';
 import {openPlatform, signInOnWeb, submitField} from './support/webPlatform';
 
 test.use({viewport: {width: 1280, height: 800}, hasTouch: false});
@@ -190,8 +190,7 @@ async function visitEveryPage({page, server, organizer}, inspectPage) {
   await page.getByRole('alert').waitFor();
   await inspectPage();
 
-  const {events} = await organizer.request('GET', '/events');
-  const event = events.find(({code}) => code === 'K7P2QX');
+  const event = await getSampleEvent(organizer);
   const responses = await organizer.listResponses(event);
   const duplicate = responses.find(response => response.possibleDuplicate);
   for (const path of [

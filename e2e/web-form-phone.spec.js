@@ -60,7 +60,7 @@ test('a number with the country code is stored without it', async ({
   ]);
 });
 
-test('a digit replaced in the middle lands under the caret', async ({
+test('a digit typed in the middle is inserted at the caret', async ({
   page,
   form,
 }) => {

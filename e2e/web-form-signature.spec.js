@@ -71,7 +71,9 @@ test('strokes stay whole when the phone rotates', async ({form}) => {
 test.describe('on a high-density screen', () => {
   test.use({deviceScaleFactor: 2});
 
-  test('a stroke after a rotation lands under the finger', async ({form}) => {
+  test('a stroke after a rotation is drawn at the touch position', async ({
+    form,
+  }) => {
     await rotateViewport(form);
 
     await drawStroke(form.pad, buildVerticalLine(500, 60, 200));

@@ -130,7 +130,7 @@ test.describe('a signed form', () => {
     await expect(page.getByRole('button', {name: 'Submit'})).toBeDisabled();
   });
 
-  test('is not sent by itself when the connection returns', async ({
+  test('is not sent automatically when the connection returns', async ({
     page,
     form,
     organizer,

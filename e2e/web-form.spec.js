@@ -191,7 +191,10 @@ test.describe('with extra questions', () => {
     await form.submitForReceipt();
 
     const [{answers}] = await organizer.listResponses(event);
-    expect(Object.values(answers).sort()).toEqual(['Peanuts <b>&', 'yes']);
+    expect(answers).toEqual({
+      [questions[0].id]: 'Peanuts <b>&',
+      [questions[1].id]: 'yes',
+    });
   });
 
   test('a decline needs neither transport nor answers', async ({

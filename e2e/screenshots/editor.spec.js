@@ -3,9 +3,7 @@ import {INVITATION_PATH} from '../../src/testing/media';
 import {setOffline} from '../support/browser';
 import {Editor} from '../support/editor';
 import {test} from '../support/fixtures';
-
-const LONG_TITLE =
-  'Visita monitorada ao Museu de Zoologia da Universidade de São Paulo com piquenique no Parque da Independência';
+import {LONG_TITLE} from './longTitle';
 
 function scrollToTop(locator) {
   return locator.evaluate(element => element.scrollIntoView());

@@ -1,7 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 import {listStudentNames} from '../../src/testing/documentData';
-import {splitIntoChunks} from '../../src/utils/chunks';
 import {setOffline} from '../support/browser';
 import {
   chooseDocument,
@@ -92,16 +91,13 @@ test('empty and over the limit', async ({
   await openExportScreen(page, event.title, t);
   await capture('export-empty');
   await page.goto('about:blank');
-  for (const names of splitIntoChunks(listStudentNames(520), 26)) {
-    await Promise.all(
-      names.map((participantName, index) =>
-        server.sign(event, {
-          participantName,
-          className: event.classes[index % 2],
-        }),
-      ),
-    );
-  }
+  await server.signAll(
+    event,
+    listStudentNames(520).map((participantName, index) => ({
+      participantName,
+      className: event.classes[index % 2],
+    })),
+  );
   await openApp({organizer});
   await openExportScreen(page, event.title, t);
   await page.getByText(t('export:tooMany.title', {limit: 500})).waitFor();

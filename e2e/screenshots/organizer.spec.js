@@ -1,8 +1,6 @@
 import {setOffline, swipeLeft} from '../support/browser';
-import {test} from '../support/fixtures';
-
-const LONG_TITLE =
-  'Visita monitorada ao Museu de Zoologia da Universidade de São Paulo com piquenique no Parque da Independência';
+import {getSampleEvent, test} from '../support/fixtures';
+import {LONG_TITLE} from './longTitle';
 
 function getButton(page, name) {
   return page.getByRole('button', {name, exact: true}).last();
@@ -100,8 +98,7 @@ test.describe('sample account', () => {
   });
 
   test('event detail', async ({page, organizer, capture, t}) => {
-    const {events} = await organizer.request('GET', '/events');
-    await openEvent(page, events.find(({code}) => code === 'K7P2QX').title);
+    await openEvent(page, (await getSampleEvent(organizer)).title);
     await getButton(page, t('viewInvitation')).waitFor();
     await capture('detail');
     await getButton(page, t('viewInvitation')).click();

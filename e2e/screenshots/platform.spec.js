@@ -1,49 +1,48 @@
-import {test} from '../support/fixtures';
+import {getSampleEvent, test} from '../support/fixtures';
 import {openPlatform, submitField} from '../support/webPlatform';
+import {LONG_TITLE} from './longTitle';
 
 const DESKTOP = {width: 1280, height: 800};
-const LONG_TITLE =
-  'Visita monitorada ao Museu de Zoologia da Universidade de São Paulo com piquenique no Parque da Independência';
 const LONG_NAME =
   'Maria Eduarda Conceição de Albuquerque Vasconcellos Figueiredo D’Ávila Nascimento dos Santos Barbosa';
 
 const platformTest = test.extend({
   /** Captures the whole page at the project's width and on a desktop. */
-  captureBoth: ({page, capture, viewport}, use) =>
+  captureBothWidths: ({page, capture, viewport}, use) =>
     use(async name => {
       await capture(`platform-${name}`, {fullPage: true});
       await page.setViewportSize(DESKTOP);
       await capture(`platform-${name}-desktop`, {fullPage: true});
       await page.setViewportSize(viewport);
     }),
-  open: ({page, server, organizer}, use) =>
+  openPath: ({page, server, organizer}, use) =>
     use(path => openPlatform(page, {server, organizer, path})),
 });
 
-platformTest('signed out', async ({page, server, captureBoth}) => {
+platformTest('signed out', async ({page, server, captureBothWidths}) => {
   await page.goto(server.url);
-  await captureBoth('home');
+  await captureBothWidths('home');
   await submitField(page, 'email', 'helena@escola');
-  await captureBoth('invalid-email');
+  await captureBothWidths('invalid-email');
   await submitField(page, 'email', 'helena@escola.example');
   await submitField(page, 'code', '004 217');
-  await captureBoth('wrong-code');
+  await captureBothWidths('wrong-code');
   await page.goto(`${server.url}/account/sign-in?error=unverified_email`);
-  await captureBoth('social-login-failed');
+  await captureBothWidths('social-login-failed');
   await page.goto(`${server.url}/account/delete`);
-  await captureBoth('delete-signed-out');
+  await captureBothWidths('delete-signed-out');
 });
 
 platformTest(
   'new account',
-  async ({page, server, organizer, open, captureBoth}) => {
-    await open('/account');
-    await captureBoth('events-empty');
+  async ({page, server, organizer, openPath, captureBothWidths}) => {
+    await openPath('/account');
+    await captureBothWidths('events-empty');
     const event = await organizer.publishEvent();
-    await open(`/account/events/${event.id}`);
-    await captureBoth('event-empty');
-    await open(`/account/events/${event.id}?tab=waiting`);
-    await captureBoth('waiting-no-roster');
+    await openPath(`/account/events/${event.id}`);
+    await captureBothWidths('event-empty');
+    await openPath(`/account/events/${event.id}?tab=waiting`);
+    await captureBothWidths('waiting-no-roster');
     await organizer.request('POST', `/events/${event.id}/roster/entries`, {
       entries: [
         {participantName: 'João Pedro Lima'},
@@ -52,23 +51,23 @@ platformTest(
     });
     await server.sign(event, {participantName: 'João Lima'});
     await page.reload();
-    await captureBoth('waiting-suggestion');
+    await captureBothWidths('waiting-suggestion');
     const draft = await organizer.createDraft({title: '', date: null});
-    await open(`/account/events/${draft.id}`);
-    await captureBoth('draft');
-    await open('/account/settings#saved');
-    await captureBoth('settings');
-    await open('/account/delete');
+    await openPath(`/account/events/${draft.id}`);
+    await captureBothWidths('draft');
+    await openPath('/account/settings#saved');
+    await captureBothWidths('settings');
+    await openPath('/account/delete');
     await submitField(page, 'confirmation_email', 'helena');
-    await captureBoth('delete');
+    await captureBothWidths('delete');
     await submitField(page, 'confirmation_email', organizer.user.email);
-    await captureBoth('deleted');
+    await captureBothWidths('deleted');
   },
 );
 
 platformTest(
   'long names',
-  async ({page, server, organizer, open, captureBoth}) => {
+  async ({page, server, organizer, openPath, captureBothWidths}) => {
     const event = await organizer.publishEvent({
       kind: 'waiver',
       title: LONG_TITLE,
@@ -79,39 +78,41 @@ platformTest(
     await server.sign(event, {...names, authorized: false});
     await organizer.updateEvent(event, {startTime: '10:00'});
     await organizer.request('POST', `/events/${event.id}/close`);
-    await open('/account');
-    await captureBoth('events-long');
-    await open(`/account/events/${event.id}`);
-    await captureBoth('event-long');
-    await open(`/account/events/${event.id}?tab=outdated`);
-    await captureBoth('sign-again');
-    await open(`/account/responses/${id}`);
+    await openPath('/account');
+    await captureBothWidths('events-long');
+    await openPath(`/account/events/${event.id}`);
+    await captureBothWidths('event-long');
+    await openPath(`/account/events/${event.id}?tab=outdated`);
+    await captureBothWidths('sign-again');
+    await openPath(`/account/responses/${id}`);
     await page.locator('summary').click();
     await submitField(page, 'reason', ' ');
-    await captureBoth('response-conflict');
+    await captureBothWidths('response-conflict');
     await submitField(page, 'reason', 'Assinada por engano');
-    await captureBoth('response-void');
+    await captureBothWidths('response-void');
   },
 );
 
 platformTest.describe('sample account', () => {
   platformTest.use({isSeeded: true});
 
-  platformTest('event', async ({page, organizer, open, captureBoth}) => {
-    const {events} = await organizer.request('GET', '/events');
-    const {id} = events.find(({code}) => code === 'K7P2QX');
-    await open('/account');
-    await captureBoth('events');
-    await open(`/account/events/${id}`);
-    await captureBoth('event');
-    await page.locator('tbody a').last().click();
-    await captureBoth('response');
-    await open(`/account/events/${id}?tab=waiting`);
-    await captureBoth('waiting');
-    await open(`/account/events/${id}?tab=form`);
-    await captureBoth('form');
-    await open(`/account/events/${id}?search=xyz`);
-    await page.context().setOffline(true);
-    await captureBoth('no-match-offline');
-  });
+  platformTest(
+    'event',
+    async ({page, organizer, openPath, captureBothWidths}) => {
+      const {id} = await getSampleEvent(organizer);
+      await openPath('/account');
+      await captureBothWidths('events');
+      await openPath(`/account/events/${id}`);
+      await captureBothWidths('event');
+      await page.locator('tbody a').last().click();
+      await captureBothWidths('response');
+      await openPath(`/account/events/${id}?tab=waiting`);
+      await captureBothWidths('waiting');
+      await openPath(`/account/events/${id}?tab=form`);
+      await captureBothWidths('form');
+      await openPath(`/account/events/${id}?search=xyz`);
+      await page.context().setOffline(true);
+      await captureBothWidths('no-match-offline');
+    },
+  );
 });

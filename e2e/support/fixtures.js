@@ -10,6 +10,12 @@ import {startTestServer} from '../../src/testing/testServer';
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const SEEDED_EMAIL = 'professora@escola.example';
 
+/** Returns the sample account's open event, K7P2QX. */
+export async function getSampleEvent(organizer) {
+  const events = await organizer.listEvents();
+  return events.find(({code}) => code === 'K7P2QX');
+}
+
 /** Opens the app's browser preview, signed in when `organizer` is given. */
 export async function loadPreview(
   page,

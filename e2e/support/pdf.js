@@ -62,12 +62,19 @@ export function readListNames(text) {
   return readListRows(text).map(([name]) => name);
 }
 
+function findLabelIndex(text, label, fromIndex) {
+  const index = text.indexOf(label, fromIndex);
+  if (index === -1) {
+    throw new Error(`The PDF does not contain "${label}"`);
+  }
+  return index;
+}
+
 /** Returns the part of `text` from `startLabel` up to `endLabel` or its end. */
 export function sliceText(text, startLabel, endLabel) {
-  const startIndex = text.indexOf(startLabel);
-  if (startIndex === -1) {
-    throw new Error(`The PDF does not contain "${startLabel}"`);
-  }
-  const endIndex = endLabel ? text.indexOf(endLabel, startIndex) : undefined;
+  const startIndex = findLabelIndex(text, startLabel, 0);
+  const endIndex = endLabel
+    ? findLabelIndex(text, endLabel, startIndex)
+    : undefined;
   return text.slice(startIndex, endIndex);
 }

@@ -12,7 +12,7 @@ const VIEWPORT_HEIGHT = 300;
 const FIELD_TOP = 400;
 const MARGIN = 16;
 
-function layOut(element, height) {
+function fireLayout(element, height) {
   fireEvent(element, 'layout', {nativeEvent: {layout: {height}}});
 }
 
@@ -36,7 +36,7 @@ beforeEach(() => {
       <TextField multiline label="Terms" />
     </ScrollContent>,
   );
-  layOut(screen.getByTestId('content'), VIEWPORT_HEIGHT);
+  fireLayout(screen.getByTestId('content'), VIEWPORT_HEIGHT);
   setFieldHeight(120);
   fireEvent(screen.getByLabelText('Terms'), 'focus');
 });
@@ -47,6 +47,6 @@ test('a field focused under an open keyboard scrolls into view', async () => {
 
 test('a focused field stays in view as it grows', async () => {
   setFieldHeight(200);
-  layOut(screen.getByText('Terms'), 200);
+  fireLayout(screen.getByText('Terms'), 200);
   await waitForFieldAtBottom(200);
 });

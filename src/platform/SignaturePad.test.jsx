@@ -10,7 +10,7 @@ jest.mock('react-native-blob-util', () =>
 jest.mock('expo-image-manipulator', () =>
   require('../testing/nativeLibraryMocks').createImageManipulatorMock(),
 );
-// The real react-native-signature-canvas runs; the tests play the part of its page.
+// The real react-native-signature-canvas runs; the tests post its page's messages.
 jest.mock('react-native-webview', () => ({
   WebView({ref, ...props}) {
     const {View} = require('react-native');

@@ -30,7 +30,7 @@ function emitEvent(subscription, type = EventType.PRESS) {
   return subscription.mock.lastCall[0]({type, detail: {notification}});
 }
 
-function subscribe(service) {
+function addListener(service) {
   const listener = jest.fn();
   service.onMessage(listener);
   return listener;
@@ -100,7 +100,7 @@ test('disabling removes the displayed notifications', () => {
 test.each(['onForegroundEvent', 'onBackgroundEvent'])(
   'a tap from %s reaches the listener',
   async name => {
-    const listener = subscribe(createPushService());
+    const listener = addListener(createPushService());
 
     await emitEvent(notifee[name]);
 
@@ -109,7 +109,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'])(
 );
 
 test('a dismissal is not a tap', async () => {
-  const listener = subscribe(createPushService());
+  const listener = addListener(createPushService());
 
   await emitEvent(notifee.onForegroundEvent, EventType.DISMISSED);
 
@@ -121,13 +121,13 @@ test('a cold-start tap goes to the first listener only', async () => {
   const service = createPushService();
   await notifee.getInitialNotification();
 
-  expect(subscribe(service).mock.calls).toEqual([[{eventId: 'event-1'}]]);
-  expect(subscribe(service)).not.toHaveBeenCalled();
+  expect(addListener(service).mock.calls).toEqual([[{eventId: 'event-1'}]]);
+  expect(addListener(service)).not.toHaveBeenCalled();
 });
 
 test('a cold-start tap that is reported twice is delivered once', async () => {
   notifee.getInitialNotification.mockResolvedValue({notification});
-  const listener = subscribe(createPushService());
+  const listener = addListener(createPushService());
 
   await emitEvent(notifee.onBackgroundEvent);
 
@@ -135,7 +135,7 @@ test('a cold-start tap that is reported twice is delivered once', async () => {
 });
 
 test('a notification that is shown again can be tapped again', async () => {
-  const listener = subscribe(createPushService());
+  const listener = addListener(createPushService());
 
   await emitEvent(notifee.onForegroundEvent);
   await emitEvent(notifee.onForegroundEvent, EventType.DELIVERED);

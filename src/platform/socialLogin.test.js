@@ -15,17 +15,18 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-function authorize(browserResult) {
+function authorizeWithResult(browserResult) {
   openAuthSessionAsync.mockResolvedValue(browserResult);
   return socialLogin.authorize(
     challenge => `https://podeir.example/start?${challenge}`,
   );
 }
 
-const redirectTo = url => authorize({type: 'success', url});
+const authorizeWithRedirect = url =>
+  authorizeWithResult({type: 'success', url});
 
 test('the challenge is the base64url SHA-256 of the returned verifier', async () => {
-  const {codeVerifier} = await redirectTo('podeir://auth?code=abc');
+  const {codeVerifier} = await authorizeWithRedirect('podeir://auth?code=abc');
 
   const challenge = createHash('sha256')
     .update(codeVerifier)
@@ -37,7 +38,7 @@ test('the challenge is the base64url SHA-256 of the returned verifier', async ()
 });
 
 test('the code comes with a verifier of 256 bits', async () => {
-  expect(await redirectTo('podeir://auth?code=a-b_c#_=_')).toEqual({
+  expect(await authorizeWithRedirect('podeir://auth?code=a-b_c#_=_')).toEqual({
     code: 'a-b_c',
     codeVerifier: expect.stringMatching(/^[0-9a-f]{64}$/),
   });
@@ -49,12 +50,12 @@ test.each([
   ['podeir://auth?error=unknown', 'failed'],
   ['podeir://auth', 'failed'],
 ])('%s gives the error %s', async (url, error) => {
-  expect(await redirectTo(url)).toEqual({error});
+  expect(await authorizeWithRedirect(url)).toEqual({error});
 });
 
 test.each(['cancel', 'dismiss'])(
   'the browser result %s is a cancellation',
   async type => {
-    expect(await authorize({type})).toEqual({error: 'cancelled'});
+    expect(await authorizeWithResult({type})).toEqual({error: 'cancelled'});
   },
 );

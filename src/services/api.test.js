@@ -39,7 +39,7 @@ test('a 401 ends the session', async () => {
   expect(onUnauthorized).toHaveBeenCalledTimes(1);
 });
 
-test('a 401 for an earlier token leaves the current session alone', async () => {
+test('a 401 for an earlier token does not end the current session', async () => {
   replyWith({status: 401}, () => setSessionToken('second-token'));
   await expect(sendRequest({url: '/events'})).rejects.toThrow();
   expect(onUnauthorized).not.toHaveBeenCalled();

@@ -6,7 +6,7 @@ let sockets;
 let onSessionEnd;
 let connection;
 
-function receive(message) {
+function receiveMessage(message) {
   sockets.at(-1).onmessage({data: JSON.stringify(message)});
 }
 
@@ -54,20 +54,20 @@ test('the reconnect delay doubles up to 30 s', () => {
 test('a received message resets the reconnect delay', () => {
   measureReconnectDelay();
   measureReconnectDelay();
-  receive({type: 'ready'});
+  receiveMessage({type: 'ready'});
   expect(measureReconnectDelay()).toBe(1000);
 });
 
 test('an answered heartbeat keeps the socket', () => {
-  receive({type: 'ready'});
+  receiveMessage({type: 'ready'});
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
-  receive({type: 'pong'});
+  receiveMessage({type: 'pong'});
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS + 1000);
   expect(sockets).toHaveLength(1);
 });
 
 test('an unanswered heartbeat replaces the socket', () => {
-  receive({type: 'ready'});
+  receiveMessage({type: 'ready'});
   jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS + 1000);
   expect(sockets[0].close).toHaveBeenCalled();
   expect(sockets).toHaveLength(2);

@@ -1,5 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {splitIntoChunks} from '../utils/chunks';
 import {INVITATION_JPEG, SIGNATURE_PNG} from './media';
+
+const SUBMISSION_BATCH_SIZE = 25;
 
 /** `YYYY-MM-DD` in São Paulo, `dayCount` days from now. */
 export function getFutureDate(dayCount) {
@@ -81,6 +84,7 @@ export function createApiClient(baseUrl, {listMail} = {}) {
       user,
       request,
       createDraft,
+      listEvents: async () => (await request('GET', '/events')).events,
       getEvent: event => request('GET', `/events/${event.id}`),
       async publishEvent(overrides) {
         const {id} = await createDraft(overrides);
@@ -97,6 +101,17 @@ export function createApiClient(baseUrl, {listMail} = {}) {
         const path = `/events/${event.id}/responses`;
         return (await request('GET', path)).responses;
       },
+      recordPaperAnswer: (event, overrides) =>
+        request('POST', `/events/${event.id}/responses`, {
+          id: randomUUID(),
+          guardianName: 'Marta Lima',
+          participantName: 'João Lima',
+          className: '5B',
+          transport: 'School bus',
+          authorized: true,
+          answers: {},
+          ...overrides,
+        }),
       uploadInvitation: () =>
         uploadMedia({bytes: INVITATION_JPEG, type: 'image/jpeg', token}),
     };
@@ -148,6 +163,13 @@ export function createApiClient(baseUrl, {listMail} = {}) {
     return {id: body.id, ...(await send('POST', path, {body}))};
   }
 
+  /** Submits one response for each item of `overridesList`, in concurrent batches. */
+  async function signAll(event, overridesList) {
+    for (const batch of splitIntoChunks(overridesList, SUBMISSION_BATCH_SIZE)) {
+      await Promise.all(batch.map(overrides => sign(event, overrides)));
+    }
+  }
+
   /** @param {'timeout' | 'refusal' | 'none'} fault */
   function setFault(fault) {
     return send('PUT', '/dev/fault', {body: {fault}});
@@ -158,8 +180,8 @@ export function createApiClient(baseUrl, {listMail} = {}) {
     uploadMedia,
     readSignInCode,
     createOrganizer,
-    createOrganizerClient,
     sign,
+    signAll,
     setFault,
   };
 }

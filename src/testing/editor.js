@@ -57,15 +57,11 @@ export function waitForDetail() {
   return screen.findByRole('heading', {name: 'Event'});
 }
 
-export async function listEvents(organizer) {
-  return (await organizer.request('GET', '/events')).events;
-}
-
 /** Presses Save and returns the organizer's first event once it is stored. */
 export async function saveEvent(organizer) {
   await press('Save');
   await waitForDetail();
-  return (await listEvents(organizer))[0];
+  return (await organizer.listEvents())[0];
 }
 
 /** Picks the sample invitation, which stays in `platform`'s file cache. */

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {screen, waitFor} from '@testing-library/react-native';
 import {press, renderApp, server} from './renderApp';
 
@@ -19,16 +18,7 @@ export async function arrangeEvent({details, roster, responses = []} = {}) {
 }
 
 export function recordPaperAnswer({organizer, event}, overrides) {
-  return organizer.request('POST', `/events/${event.id}/responses`, {
-    id: randomUUID(),
-    guardianName: 'Marta Lima',
-    participantName: 'João Lima',
-    className: '5B',
-    transport: 'School bus',
-    authorized: true,
-    answers: {},
-    ...overrides,
-  });
+  return organizer.recordPaperAnswer(event, overrides);
 }
 
 export async function listParticipants({organizer, event}) {

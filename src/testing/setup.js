@@ -34,7 +34,7 @@ global.WebSocket = class extends WebSocket {
   }
 };
 
-// The cache persister's throttle cannot be cancelled. Its 1 s timer outlasts a
+// The cache persister's throttle cannot be cancelled. Its 1 s timer fires after a
 // file's last test, and Jest gives a worker only 500 ms to exit.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),

@@ -99,7 +99,7 @@ describe('a correction', () => {
     expect(session.correction.replacesReceiptUrl).toBe(receipt.receiptUrl);
   });
 
-  it('takes the place of the receipt that it corrects', () => {
+  it('replaces the receipt that it corrects', () => {
     const session = createSignedSession();
     startCorrection(session, event, receipt);
     session.correction.pendingSubmission = submission;

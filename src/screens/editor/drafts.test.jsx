@@ -98,7 +98,7 @@ test('another account does not get the draft of an expired session', async () =>
   expect(await reopenNewEvent()).toHaveDisplayValue('');
 });
 
-test('saving leaves no draft behind', async () => {
+test('saving removes the draft', async () => {
   const {organizer} = await openNewEvent();
   await fill('Title', 'Museum');
   await saveEvent(organizer);

@@ -94,7 +94,7 @@ test('a published event cannot be saved without its location', async () => {
   expect(await screen.findByText('Say where it takes place')).toBeOnTheScreen();
 });
 
-test('a changed date prompts a look at the invitation and the terms', async () => {
+test('a changed date prompts a review of the invitation and the terms', async () => {
   await openEditor(organizer, await organizer.publishEvent());
   await pickDates('Date', parseLocalDate(getFutureDate(37)));
   expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('a duplicate', () => {
     await chooseMenuItem('Duplicate');
   });
 
-  test('prompts a look at the invitation and the terms', async () => {
+  test('prompts a review of the invitation and the terms', async () => {
     expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
   });
 

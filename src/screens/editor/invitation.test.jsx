@@ -1,7 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   addPhoto,
-  listEvents,
   openEditor,
   openNewEvent,
   saveEvent,
@@ -45,7 +44,7 @@ test('a photo cleared from the cache is reported and blocks saving', async () =>
   expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
   await press('Save');
   await screen.findByText('Could not save');
-  expect(await listEvents(organizer)).toEqual([]);
+  expect(await organizer.listEvents()).toEqual([]);
 });
 
 test('saving waits for a photo that is still being prepared', async () => {

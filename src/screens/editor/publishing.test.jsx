@@ -2,7 +2,6 @@ import {screen} from '@testing-library/react-native';
 import {getFutureDate} from '../../testing/apiClient';
 import {
   fillRequiredFields,
-  listEvents,
   openDetail,
   openEditor,
   openNewEvent,
@@ -44,7 +43,7 @@ test('acceptance check 3: an end before the start is an inline error and is not 
 
   expect(await screen.findByText('Must be after the start')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Publish'})).not.toBeBusy();
-  expect(await listEvents(organizer)).toEqual([]);
+  expect(await organizer.listEvents()).toEqual([]);
 });
 
 test('acceptance check 11: offline, the banner appears and Save is disabled', async () => {
@@ -70,7 +69,7 @@ test('a new event is published with every field', async () => {
   await press('Publish');
   await waitForDetail();
 
-  const [event] = await listEvents(organizer);
+  const [event] = await organizer.listEvents();
   expect(event).toMatchObject({
     status: 'open',
     kind: 'waiver',
@@ -118,7 +117,7 @@ test('the first publish asks for the name that families see', async () => {
   await pressInModal('Publish');
   await waitForDetail();
 
-  const [{code}] = await listEvents(organizer);
+  const [{code}] = await organizer.listEvents();
   const publicEvent = await server.send('GET', `/public/events/${code}`);
   expect(publicEvent.organizerName).toBe('Ms. Helena');
 });

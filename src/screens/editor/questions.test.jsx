@@ -59,7 +59,7 @@ test('a written question is removed after a confirmation', async () => {
 });
 
 describe('templates', () => {
-  test('the day trip brings terms, transport and only the chosen questions', async () => {
+  test('the day trip sets terms, transport and only the chosen questions', async () => {
     await fill('Title', 'Museum');
     await press('Start from a template');
     await pressInModal('Emergency contact', 'checkbox');

@@ -3,7 +3,6 @@ import {api} from '../../services/api';
 import {
   addPhoto,
   fillRequiredFields,
-  listEvents,
   openEditor,
   openNewEvent,
   saveEvent,
@@ -72,7 +71,7 @@ test('a retry after a lost reply makes no second event and no second upload', as
   await retryUntilDetail();
 
   expect(urls).toEqual(['/media', '/events', '/events']);
-  expect(await listEvents(organizer)).toMatchObject([
+  expect(await organizer.listEvents()).toMatchObject([
     {inviteImageKey: expect.any(String)},
   ]);
 });
@@ -88,7 +87,7 @@ test('a save after a lost reply and a restart makes no second event', async () =
   await fill('Title', 'Science museum');
   await saveEvent(organizer);
 
-  expect(await listEvents(organizer)).toMatchObject([
+  expect(await organizer.listEvents()).toMatchObject([
     {title: 'Science museum'},
   ]);
 });
@@ -100,7 +99,7 @@ test('a retry after a lost reply to Publish gives one open event', async () => {
   await press('Publish');
   await retryUntilDetail();
 
-  expect(await listEvents(organizer)).toMatchObject([{status: 'open'}]);
+  expect(await organizer.listEvents()).toMatchObject([{status: 'open'}]);
 });
 
 test('a save that fails is not sent again when the connection returns', async () => {

@@ -17,7 +17,7 @@ function buildInput(overrides) {
   });
 }
 
-function validate(overrides) {
+function validateForPublishing(overrides) {
   return validateEventInput(buildInput(overrides), {isPublished: true});
 }
 
@@ -26,7 +26,9 @@ function buildDeadline(date, time) {
 }
 
 test('a letter with a combining accent counts as one character', () => {
-  expect(validate({title: 'ã'.normalize('NFD').repeat(120)})).toEqual({});
+  expect(
+    validateForPublishing({title: 'ã'.normalize('NFD').repeat(120)}),
+  ).toEqual({});
 });
 
 test('a blank draft is valid', () => {
@@ -35,7 +37,7 @@ test('a blank draft is valid', () => {
 });
 
 test('publishing requires a title, terms, date, start time and location', () => {
-  expect(validate(BLANK_VALUES)).toEqual({
+  expect(validateForPublishing(BLANK_VALUES)).toEqual({
     title: 'required',
     description: 'required',
     date: 'required',
@@ -52,7 +54,7 @@ test.each([
     {deadline: buildDeadline('2027-05-14', '23:00')},
   ],
 ])('%s can be published', (name, overrides) => {
-  expect(validate(overrides)).toEqual({});
+  expect(validateForPublishing(overrides)).toEqual({});
 });
 
 test.each([
@@ -69,7 +71,7 @@ test.each([
 ])(
   'invalid input %# gets the code that the server gives',
   (overrides, errors) => {
-    expect(validate(overrides)).toEqual(errors);
+    expect(validateForPublishing(overrides)).toEqual(errors);
   },
 );
 
@@ -85,7 +87,9 @@ test.each([
 test.each(['0', '-3', '2,5', '1e3', 'thirty', '10001'])(
   'the expected count %j is refused',
   expectedCount => {
-    expect(validate({expectedCount})).toEqual({expectedCount: 'out_of_range'});
+    expect(validateForPublishing({expectedCount})).toEqual({
+      expectedCount: 'out_of_range',
+    });
   },
 );
 

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {device} from '../../testing/device';
+import {chooseMenuItem} from '../../testing/editor';
 import {INVITATION_JPEG} from '../../testing/media';
 import {
   press,
@@ -21,11 +22,6 @@ async function openEvent(event) {
   await press(new RegExp(event.title));
   await screen.findByText(event.code);
   return app;
-}
-
-async function chooseMenuItem(name) {
-  await press('More actions');
-  await pressInModal(name);
 }
 
 async function readSharedItem(shareFunction) {

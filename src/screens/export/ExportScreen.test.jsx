@@ -173,7 +173,7 @@ describe('with responses in two classes', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a second tap leaves the running export alone', async () => {
+  test('a second tap does not restart the running export', async () => {
     platform.pdf.createPdf.mockReturnValueOnce(new Promise(() => {}));
     await press('Preview PDF');
     const progress = await screen.findByRole('progressbar', {

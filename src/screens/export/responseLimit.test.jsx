@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
 import {prepareDocument} from '../../services/documentService';
 import {buildContext, listStudentNames} from '../../testing/documentData';
@@ -14,13 +13,10 @@ async function openExport(classes) {
   for (const names of splitIntoChunks(listStudentNames(RESPONSE_COUNT), 50)) {
     await Promise.all(
       names.map((participantName, index) =>
-        organizer.request('POST', `/events/${event.id}/responses`, {
-          id: randomUUID(),
+        organizer.recordPaperAnswer(event, {
           participantName,
           className: classes[index % classes.length],
-          guardianName: 'Marta Lima',
           authorized: false,
-          answers: {},
         }),
       ),
     );
@@ -32,7 +28,7 @@ async function openExport(classes) {
   return event;
 }
 
-test('above 500 responses, signed forms wait for a class filter', async () => {
+test('above 500 responses, signed forms require a class filter', async () => {
   await openExport(['4A', '5B']);
   expect(screen.getByRole('button', {name: 'Preview PDF'})).toBeDisabled();
   await press('4A', 'checkbox');

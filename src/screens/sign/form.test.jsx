@@ -82,7 +82,7 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
 
-test('an error goes when its field is edited', async () => {
+test('an error is cleared when its field is edited', async () => {
   await openForm();
   await press('Continue');
   await screen.findByText('Enter the child’s name');

@@ -51,7 +51,7 @@ test('a roster entry is recorded without a phone or a signature', async () => {
   ]);
 });
 
-test('recording returns to Responses without a question', async () => {
+test('recording returns to Responses without a confirmation dialog', async () => {
   await press('Not authorized', 'radio');
   await recordAnswer();
   expect(await screen.findByRole('tab', {name: /Waiting/})).toBeVisible();

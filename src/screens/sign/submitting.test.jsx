@@ -42,7 +42,7 @@ test('a failed upload is explained and can be retried', async () => {
   expect(await listResponses()).toMatchObject([{receiptNo}]);
 });
 
-test('nothing is sent by itself when the connection returns', async () => {
+test('nothing is sent automatically when the connection returns', async () => {
   const {listResponses} = await openSignedForm();
   dropNextSubmission();
   await submitUntilFailure();

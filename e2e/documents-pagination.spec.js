@@ -116,7 +116,7 @@ function buildDocument(documentName, sourceName) {
 
 for (const fontFamily of FONT_FAMILIES) {
   for (const documentName of Object.keys(DOCUMENT_BUILDERS)) {
-    test(`page numbers are true for ${documentName} in ${fontFamily}`, async ({
+    test(`page numbers are correct for ${documentName} in ${fontFamily}`, async ({
       context,
     }) => {
       for (const sourceName of Object.keys(TEXT_SOURCES)) {
