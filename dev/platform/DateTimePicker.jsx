@@ -12,7 +12,6 @@ const formatTime = date =>
 export default function DateTimePicker({
   mode,
   value,
-  minimumDate,
   maximumDate,
   title,
   onConfirm,
@@ -46,7 +45,6 @@ export default function DateTimePicker({
             name="picker"
             type={mode}
             defaultValue={formatInput(value)}
-            min={minimumDate && formatInput(minimumDate)}
             max={maximumDate && formatInput(maximumDate)}
             style={styles.input}
           />

@@ -5,7 +5,6 @@ import {useEffect, useEffectEvent} from 'react';
 export default function DateTimePicker({
   mode,
   value,
-  minimumDate,
   maximumDate,
   onConfirm,
   onDismiss,
@@ -17,7 +16,6 @@ export default function DateTimePicker({
     DateTimePickerAndroid.open({
       mode: dialogMode,
       value,
-      minimumDate,
       maximumDate,
       is24Hour: true,
       onValueChange: (event, date) => handleConfirm(date),

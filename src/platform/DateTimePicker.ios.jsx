@@ -9,7 +9,6 @@ import {useTheme} from '../theme';
 export default function DateTimePicker({
   mode,
   value,
-  minimumDate,
   maximumDate,
   title,
   onConfirm,
@@ -17,13 +16,10 @@ export default function DateTimePicker({
 }) {
   const {t, i18n} = useTranslation();
   const {colors, scheme} = useTheme();
-  // The picker fires no event for the date that it opens on, limits included.
+  // The picker fires no event for the date that it opens on, nor for its limit.
   const [changedDate, setChangedDate] = useState(null);
   const date = new Date(
-    Math.min(
-      Math.max(changedDate ?? value, minimumDate ?? -Infinity),
-      maximumDate ?? Infinity,
-    ),
+    Math.min(changedDate ?? value, maximumDate ?? Infinity),
   );
 
   function handleDone() {
@@ -42,7 +38,6 @@ export default function DateTimePicker({
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={date}
-        minimumDate={minimumDate}
         maximumDate={maximumDate}
         locale={i18n.language}
         themeVariant={scheme}

@@ -89,11 +89,11 @@ describe('on iOS', () => {
     expect(props.onConfirm).toHaveBeenCalledWith(MAY_9);
   });
 
-  test('a value before minimumDate is confirmed as the date shown', () => {
-    renderPicker({minimumDate: MAY_14});
+  test('a value after maximumDate is confirmed as the date shown', () => {
+    renderPicker({value: MAY_14, maximumDate: MAY_9});
 
     pressDone();
 
-    expect(props.onConfirm).toHaveBeenCalledWith(MAY_14);
+    expect(props.onConfirm).toHaveBeenCalledWith(MAY_9);
   });
 });

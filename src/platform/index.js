@@ -95,7 +95,6 @@ import {tokenStore} from './tokenStore';
  * @typedef {object} DateTimePickerProps
  * @property {'date'|'time'} mode
  * @property {Date} value
- * @property {Date} [minimumDate]
  * @property {Date} [maximumDate]
  * @property {string} title
  * @property {(date: Date) => void} onConfirm
