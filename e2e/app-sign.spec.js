@@ -52,7 +52,7 @@ test.describe('sample account', () => {
       participantName: 'Rui Lima',
       className: '5º B',
     });
-    await form.sign();
+    await form.signForm();
     await form.press('sign:signature.submit');
 
     await expect(page.getByText(RECEIPT_NUMBER)).toBeVisible();
@@ -80,7 +80,7 @@ test.describe('sample account', () => {
     await form.press('continue');
     await form.press('sign:signature.submit');
     await expectAccessible('sign:formErrors.signatureKey.required');
-    await form.sign();
+    await form.signForm();
     await page.getByRole('checkbox').tap();
     await form.press('sign:signature.submit');
     await expectAccessible('sign:receipt.number');
@@ -135,7 +135,7 @@ test('a small signature in a corner is accepted', async ({
   form,
   unsignedEvent,
 }) => {
-  await form.sign({width: 80, left: 10, top: 25});
+  await form.signForm({width: 80, left: 10, top: 25});
   await form.press('sign:signature.submit');
   await expect(page.getByText(RECEIPT_NUMBER)).toBeVisible();
   expect(await organizer.listResponses(unsignedEvent)).toHaveLength(1);
@@ -179,7 +179,7 @@ test('a reload keeps the form and the signature', async ({
   form,
   unsignedEvent,
 }) => {
-  await form.sign();
+  await form.signForm();
   await openApp({path: `/e/${unsignedEvent.code}`});
   await form.press('sign:event.resumeForm');
   await form.press('continue');
@@ -198,7 +198,7 @@ test('Submit is disabled while offline', async ({
   form,
   unsignedEvent,
 }) => {
-  await form.sign();
+  await form.signForm();
   await setOffline(page, true);
   await expect(form.getText('noConnection')).toBeVisible();
   await expect(form.getControl('sign:signature.submit')).toBeDisabled();
@@ -211,7 +211,7 @@ test('Retry after a timeout stores one response', async ({
   form,
   unsignedEvent,
 }) => {
-  await form.sign();
+  await form.signForm();
   await page.clock.install();
   // The server stores the submission, and its reply never reaches the app.
   const serverReply = new Promise(resolve =>

@@ -47,7 +47,7 @@ test('acceptance check 8: the bus list groups the authorized by transport', asyn
     {participantName: 'Bruno Melo', transport: 'Own transport'},
     {participantName: 'Daniel Paiva', authorized: false},
   ]) {
-    await server.sign(event, response);
+    await server.signForm(event, response);
   }
 
   const {text} = await exportPdf(event, 'busList');
@@ -95,7 +95,7 @@ test('a signature is embedded in the PDF as one JPEG at its full resolution', as
   exportPdf,
 }) => {
   const event = await organizer.publishEvent();
-  await server.sign(event);
+  await server.signForm(event);
 
   const {bytes} = await exportPdf(event, 'signedForms');
 
@@ -113,12 +113,12 @@ test('a signed form keeps the date and terms that it was signed under', async ({
     date: '2099-05-14',
     description: 'The first terms.',
   });
-  await server.sign(event, {participantName: 'Ana Souza'});
+  await server.signForm(event, {participantName: 'Ana Souza'});
   const changedEvent = await organizer.updateEvent(event, {
     date: '2099-05-21',
     description: 'The second terms.',
   });
-  await server.sign(changedEvent, {participantName: 'Bruno Melo'});
+  await server.signForm(changedEvent, {participantName: 'Bruno Melo'});
 
   const {pages} = await exportPdf(event, 'signedForms');
 
@@ -134,7 +134,7 @@ test('answers from before the trip moved stay on the list, marked', async ({
   exportPdf,
 }) => {
   const event = await organizer.publishEvent();
-  await server.sign(event);
+  await server.signForm(event);
   await organizer.updateEvent(event, {date: getFutureDate(37)});
 
   const {flatText} = await exportPdf(event, 'attendanceList');
@@ -171,12 +171,12 @@ test('a roster of 30 with a misspelt, a conflicting and a paper answer gives the
     'João Lima': {transport: 'Own transport'},
   };
   for (const participantName of names.slice(0, 23)) {
-    await server.sign(event, {
+    await server.signForm(event, {
       participantName,
       ...overridesByName[participantName],
     });
   }
-  await server.sign(event, {
+  await server.signForm(event, {
     participantName: 'Cecília Araújo',
     authorized: false,
   });
@@ -216,8 +216,8 @@ test('the Export screen has no serious accessibility violation', async ({
   t,
 }) => {
   const event = await organizer.publishEvent();
-  await server.sign(event);
-  await server.sign(event, {className: '4A'});
+  await server.signForm(event);
+  await server.signForm(event, {className: '4A'});
   await openApp({organizer});
   await openExportScreen(page, event.title, t);
 

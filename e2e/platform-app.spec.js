@@ -21,8 +21,8 @@ test('a response voided on the web lowers the count of an event created in the a
   await editor.getButton('back').click();
 
   const events = await organizer.listEvents();
-  await server.sign(events[0]);
-  await server.sign(events[0], {participantName: 'Ana Souza'});
+  await server.signForm(events[0]);
+  await server.signForm(events[0], {participantName: 'Ana Souza'});
   await expect(getAppText('2 answered')).toBeVisible();
 
   const webPage = await browser.newPage();

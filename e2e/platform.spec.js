@@ -10,8 +10,8 @@ const getRowLinks = page => page.locator('tbody').getByRole('link');
 /** Publishes an event that João and Ana have answered, and opens its page. */
 async function openAnsweredEvent({page, server, organizer}) {
   const event = await organizer.publishEvent();
-  await server.sign(event);
-  await server.sign(event, {participantName: 'Ana Souza', className: '4A'});
+  await server.signForm(event);
+  await server.signForm(event, {participantName: 'Ana Souza', className: '4A'});
   const path = `/account/events/${event.id}`;
   await openPlatform(page, {server, organizer, path});
   return event;
@@ -82,7 +82,7 @@ test('a new response appears without a reload', async ({
   organizer,
 }) => {
   const event = await openConnectedEvent({page, server, organizer});
-  await server.sign(event, {participantName: 'Davi Gonçalves'});
+  await server.signForm(event, {participantName: 'Davi Gonçalves'});
   await expect(getRowLinks(page).first()).toHaveText('Davi Gonçalves');
   await expect(page.getByText('3 answered')).toBeVisible();
 });
@@ -153,7 +153,7 @@ test('another organizer gets 404 for the pages and the CSV', async ({
   organizer,
 }) => {
   const event = await organizer.publishEvent();
-  const response = await server.sign(event);
+  const response = await server.signForm(event);
   await signInOnWeb(page, server, 'other@school.example');
   for (const path of [
     `/account/events/${event.id}`,

@@ -15,8 +15,8 @@ test('the response screens have no serious accessibility violation', async ({
   await organizer.request('PUT', `/events/${event.id}/roster`, {
     entries: [{participantName: 'Ana Souza'}, {participantName: 'João Lima'}],
   });
-  await server.sign(event);
-  await server.sign(event, {authorized: false});
+  await server.signForm(event);
+  await server.signForm(event, {authorized: false});
   await openApp({organizer});
   await getRow(page, event.title).click();
   for (const [control, loadedText] of [

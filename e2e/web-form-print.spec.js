@@ -33,7 +33,7 @@ async function printCopy({page, server, organizer}, overrides) {
     location: buildText(200),
     ...overrides,
   });
-  const {id, receiptUrl} = await server.sign(event, {
+  const {id, receiptUrl} = await server.signForm(event, {
     guardianName: buildText(100),
     participantName: buildText(100),
     answers: Object.fromEntries(

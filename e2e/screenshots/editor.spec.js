@@ -83,7 +83,7 @@ test('published event', async ({
 }) => {
   const editor = new Editor(page, t);
   const event = await organizer.publishEvent({title: LONG_TITLE});
-  await server.sign(event);
+  await server.signForm(event);
   await openApp({organizer});
   await editor.openEvent(event);
   await capture('editor-has-responses');

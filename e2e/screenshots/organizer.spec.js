@@ -59,7 +59,7 @@ test('long names', async ({page, server, openApp, organizer, capture, t}) => {
     title: LONG_TITLE,
     location: 'Avenida Nazaré, 481, Ipiranga, São Paulo, portão principal',
   });
-  await server.sign(event);
+  await server.signForm(event);
   await organizer.updateEvent(event, {
     startTime: '10:00',
     deadline: new Date(Date.now() - 3600000).toISOString(),

@@ -49,7 +49,7 @@ platformTest(
         {participantName: 'Theo Dias'},
       ],
     });
-    await server.sign(event, {participantName: 'João Lima'});
+    await server.signForm(event, {participantName: 'João Lima'});
     await page.reload();
     await captureBothWidths('waiting-suggestion');
     const draft = await organizer.createDraft({title: '', date: null});
@@ -74,8 +74,8 @@ platformTest(
       location: 'Avenida Nazaré, 481, Ipiranga, São Paulo, portão principal',
     });
     const names = {participantName: LONG_NAME, guardianName: LONG_NAME};
-    const {id} = await server.sign(event, names);
-    await server.sign(event, {...names, authorized: false});
+    const {id} = await server.signForm(event, names);
+    await server.signForm(event, {...names, authorized: false});
     await organizer.updateEvent(event, {startTime: '10:00'});
     await organizer.request('POST', `/events/${event.id}/close`);
     await openPath('/account');

@@ -73,7 +73,7 @@ test('failures', async ({page, server, openApp, organizer, form, capture}) => {
   await capture('sign-not-found');
   await openApp({path: `/e/${event.code}`});
   await form.fillUntilReview();
-  await form.sign();
+  await form.signForm();
   await page.route('**/responses', route => route.abort());
   await form.press('sign:signature.submit');
   await form.getControl('retry').waitFor();
@@ -105,7 +105,7 @@ test('declined waiver', async ({page, openApp, organizer, form, capture}) => {
   await capture('sign-waiver-decision');
   await form.press('continue');
   await capture('sign-waiver-review');
-  await form.sign();
+  await form.signForm();
   await page.getByRole('checkbox').tap();
   await form.press('sign:signature.submit');
   await form.getText('sign:receipt.number').waitFor();

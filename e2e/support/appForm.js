@@ -68,7 +68,7 @@ export class AppForm {
     await this.page.getByRole('checkbox').tap();
   }
 
-  async sign(options) {
+  async signForm(options) {
     await this.press('sign:signature.open');
     await drawSignature(this.pad, options);
     await this.press('sign:pad.done');

@@ -135,7 +135,7 @@ async function visitFailures({page, organizer, server}, visit) {
 async function visitOtherPages({page, organizer, server}, visit) {
   const event = await organizer.publishEvent(TRIP);
   const answers = {[TRIP.questions[0].id]: 'yes'};
-  const {id, receiptUrl} = await server.sign(event, {answers});
+  const {id, receiptUrl} = await server.signForm(event, {answers});
   const visitUrl = async (name, url) => {
     await page.goto(url);
     await visit(name);

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {press, renderApp} from '../testing/renderApp';
+import {pressControl, renderApp} from '../testing/renderApp';
 
 const mockFailure = {error: null};
 
@@ -27,6 +27,6 @@ test('a render failure is reported', async () => {
 test('Restart shows the app again after a render failure', async () => {
   await renderApp();
   mockFailure.error = null;
-  await press('Restart');
+  await pressControl('Restart');
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
 });

@@ -137,7 +137,7 @@ export function createApiClient(baseUrl, {listMail} = {}) {
   }
 
   /** Submits a guardian's response and returns its `id` with the receipt. */
-  async function sign(event, overrides = {}) {
+  async function signForm(event, overrides = {}) {
     const {authorized = true} = overrides;
     const body = {
       id: randomUUID(),
@@ -166,7 +166,7 @@ export function createApiClient(baseUrl, {listMail} = {}) {
   /** Submits one response for each item of `overridesList`, in concurrent batches. */
   async function signAll(event, overridesList) {
     for (const batch of splitIntoChunks(overridesList, SUBMISSION_BATCH_SIZE)) {
-      await Promise.all(batch.map(overrides => sign(event, overrides)));
+      await Promise.all(batch.map(overrides => signForm(event, overrides)));
     }
   }
 
@@ -180,7 +180,7 @@ export function createApiClient(baseUrl, {listMail} = {}) {
     uploadMedia,
     readSignInCode,
     createOrganizer,
-    sign,
+    signForm,
     signAll,
     setFault,
   };

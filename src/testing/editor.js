@@ -1,26 +1,32 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {parseLocalDate} from '../utils/dates';
 import {getFutureDate} from './apiClient';
-import {fill, press, pressInModal, renderApp, server} from './renderApp';
+import {
+  fillField,
+  pressControl,
+  pressInModal,
+  renderApp,
+  server,
+} from './renderApp';
 
 /** Signs in a new organizer and opens the editor of a new event. */
 export async function openNewEvent({platform, ...organizerOptions} = {}) {
   const organizer = await server.createOrganizer(organizerOptions);
   const app = await renderApp({organizer, platform});
-  await press('New event');
+  await pressControl('New event');
   await screen.findByLabelText('Title');
   return {organizer, ...app};
 }
 
 /** Goes from Events to the detail of `event`. */
 export async function openDetail(event) {
-  await press(event.status === 'draft' ? 'Drafts' : 'Upcoming', 'radio');
+  await pressControl(event.status === 'draft' ? 'Drafts' : 'Upcoming', 'radio');
   fireEvent.press(await screen.findByText(event.title));
 }
 
 /** Chooses `label` in the menu of Event detail. */
 export async function chooseMenuItem(label) {
-  await press('More actions');
+  await pressControl('More actions');
   await pressInModal(label);
 }
 
@@ -35,7 +41,7 @@ export async function openEditor(organizer, event) {
 
 /** Opens the picker of the field `label` and confirms each of `dates` in turn. */
 export async function pickDates(label, ...dates) {
-  await press(new RegExp(`^${label}(:|$)`));
+  await pressControl(new RegExp(`^${label}(:|$)`));
   for (const date of dates) {
     fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', date);
   }
@@ -46,11 +52,11 @@ export function pickTime(label, time) {
 }
 
 export async function fillRequiredFields() {
-  await fill('Title', 'Trip to the zoo');
-  await fill('Terms', 'I authorize the visit.');
+  await fillField('Title', 'Trip to the zoo');
+  await fillField('Terms', 'I authorize the visit.');
   await pickDates('Date', parseLocalDate(getFutureDate(30)));
   await pickTime('Starts', '09:00');
-  await fill('Location', 'São Paulo Zoo');
+  await fillField('Location', 'São Paulo Zoo');
 }
 
 export function waitForDetail() {
@@ -59,7 +65,7 @@ export function waitForDetail() {
 
 /** Presses Save and returns the organizer's first event once it is stored. */
 export async function saveEvent(organizer) {
-  await press('Save');
+  await pressControl('Save');
   await waitForDetail();
   return (await organizer.listEvents())[0];
 }
@@ -67,7 +73,7 @@ export async function saveEvent(organizer) {
 /** Picks the sample invitation, which stays in `platform`'s file cache. */
 export async function addPhoto(platform) {
   const fileExists = jest.spyOn(platform.files, 'fileExists').mockClear();
-  await press('Library');
+  await pressControl('Library');
   // The editor looks for the file once the photo is among its values.
   await waitFor(() => expect(fileExists).toHaveBeenCalled());
 }

@@ -1,7 +1,13 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {api} from '../services/api';
 import {SIGNATURE_PNG} from './media';
-import {fill, press, pressInModal, renderApp, server} from './renderApp';
+import {
+  fillField,
+  pressControl,
+  pressInModal,
+  renderApp,
+  server,
+} from './renderApp';
 
 const SIGNATURE_URI = `data:image/png;base64,${SIGNATURE_PNG.toString('base64')}`;
 
@@ -22,7 +28,7 @@ export async function openPublishedEvent(overrides) {
 
 /** Chooses `option` on the wheel of the picker labelled `label`. */
 export async function pickOption(label, option) {
-  await press(new RegExp(`^${label}`));
+  await pressControl(new RegExp(`^${label}`));
   const wheel = within(await screen.findByTestId('modal')).getByLabelText(
     label,
   );
@@ -35,15 +41,15 @@ export async function fillIdentity({
   className = '5B',
   phone = '11987654321',
 } = {}) {
-  await fill('Your full name', 'Marta Lima');
-  await fill('Phone, with area code', phone);
-  await fill('Child’s full name', participantName);
+  await fillField('Your full name', 'Marta Lima');
+  await fillField('Phone, with area code', phone);
+  await fillField('Child’s full name', participantName);
   await pickOption('Class', className);
 }
 
 /** Presses Continue and waits for the step titled `nextTitle`. */
 export async function continueTo(nextTitle) {
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByRole('heading', {name: nextTitle});
 }
 
@@ -51,8 +57,8 @@ export async function continueTo(nextTitle) {
 export async function fillUntilReview(identity) {
   await fillIdentity(identity);
   await continueTo('Your answer');
-  await press('I authorize', 'radio');
-  await press('School bus', 'radio');
+  await pressControl('I authorize', 'radio');
+  await pressControl('School bus', 'radio');
   await continueTo('Review and sign');
 }
 
@@ -63,20 +69,20 @@ export async function drawOnPad(pointCount = 120) {
 }
 
 export function confirmAdult() {
-  return press(/I am an adult/, 'checkbox');
+  return pressControl(/I am an adult/, 'checkbox');
 }
 
 export async function signForm() {
-  await press('Tap to sign');
+  await pressControl('Tap to sign');
   await drawOnPad();
-  await press('Done');
+  await pressControl('Done');
   await confirmAdult();
 }
 
 /** Opens a new event, and fills and signs its form up to the Submit button. */
 export async function openSignedForm(overrides) {
   const context = await openPublishedEvent(overrides);
-  await press('Fill form');
+  await pressControl('Fill form');
   await fillUntilReview();
   await signForm();
   return context;
@@ -84,14 +90,14 @@ export async function openSignedForm(overrides) {
 
 /** Goes from the event to the last step of a form that is already filled in. */
 export async function resumeForm() {
-  await press('Continue the form');
+  await pressControl('Continue the form');
   await continueTo('Your answer');
   await continueTo('Review and sign');
 }
 
 /** Presses `buttonName` and returns the number on the receipt. */
 export async function submitForReceipt(buttonName = 'Submit') {
-  await press(buttonName);
+  await pressControl(buttonName);
   return (await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).props.children;
 }
 

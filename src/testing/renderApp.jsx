@@ -47,7 +47,7 @@ export async function renderApp({
 }
 
 /** Waits for the control named `name` and presses it. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, {name}));
 }
 
@@ -58,7 +58,7 @@ export async function pressInModal(name, role = 'button') {
 }
 
 /** Waits for the input labelled `label` and replaces its text. */
-export async function fill(label, text) {
+export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {press, renderApp, server} from './renderApp';
+import {pressControl, renderApp, server} from './renderApp';
 
 /** Publishes an event of a new organizer, with `responses` signed in order. */
 export async function arrangeEvent({details, roster, responses = []} = {}) {
@@ -12,7 +12,7 @@ export async function arrangeEvent({details, roster, responses = []} = {}) {
   }
   const receipts = [];
   for (const response of responses) {
-    receipts.push(await server.sign(event, response));
+    receipts.push(await server.signForm(event, response));
   }
   return {organizer, event, receipts};
 }
@@ -28,14 +28,14 @@ export async function listParticipants({organizer, event}) {
 
 export async function openEvent({organizer, event}) {
   const app = await renderApp({organizer});
-  await press(new RegExp(event.title));
+  await pressControl(new RegExp(event.title));
   await screen.findByRole('button', {name: 'Responses'});
   return app;
 }
 
 export async function openResponses(scenario) {
   const app = await openEvent(scenario);
-  await press('Responses');
+  await pressControl('Responses');
   return app;
 }
 

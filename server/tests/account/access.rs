@@ -75,7 +75,7 @@ async fn every_form_refuses_another_origin_and_a_missing_one() {
         let build_request = || {
             trip.app
                 .post(path)
-                .header("cookie", &trip.organizer.cookie())
+                .header("cookie", &trip.organizer.build_cookie_header())
                 .form(&[])
         };
         let foreign_request = build_request().header("origin", "http://other.test");

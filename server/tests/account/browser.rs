@@ -21,7 +21,7 @@ impl Trip {
     pub async fn open_page(&self, path: &str) -> TestResponse {
         let request = self.app.get(path).header("accept-language", "en");
         request
-            .header("cookie", &self.organizer.cookie())
+            .header("cookie", &self.organizer.build_cookie_header())
             .send()
             .await
     }
@@ -33,7 +33,7 @@ impl Trip {
     pub async fn submit_form(&self, path: &str, fields: &[(&str, &str)]) -> TestResponse {
         let request = self.app.post_form(path, fields);
         request
-            .header("cookie", &self.organizer.cookie())
+            .header("cookie", &self.organizer.build_cookie_header())
             .send()
             .await
     }

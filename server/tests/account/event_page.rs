@@ -7,7 +7,7 @@ use crate::support::trip::{CAR, Trip};
 async fn publish_with_responses() -> Trip {
     let trip = Trip::publish().await;
     trip.authorize("João Lima").await;
-    trip.sign(
+    trip.sign_form(
         "Ana Souza",
         json!({"className": "4A", "transport": CAR, "guardianName": "Paulo Souza"}),
     )
@@ -53,8 +53,10 @@ async fn transport_options_that_differ_only_in_punctuation_filter_apart() {
     let trip = Trip::publish().await;
     trip.edit(json!({"transportOptions": ["Van", "Van*"]}))
         .await;
-    trip.sign("João Lima", json!({"transport": "Van"})).await;
-    trip.sign("Ana Souza", json!({"transport": "Van*"})).await;
+    trip.sign_form("João Lima", json!({"transport": "Van"}))
+        .await;
+    trip.sign_form("Ana Souza", json!({"transport": "Van*"}))
+        .await;
     let response = trip.open_event_page("?transport=Van*").await;
     assert_eq!(response.list_row_links(), ["Ana Souza"]);
 }

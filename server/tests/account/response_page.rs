@@ -10,7 +10,7 @@ fn build_response_path(response_id: &str, suffix: &str) -> String {
 async fn a_response_is_shown_with_the_terms_and_questions_that_it_was_signed_under() {
     let trip = Trip::publish().await;
     let response_id = trip
-        .sign("João Lima", json!({"answers": {PHOTO_QUESTION_ID: "yes"}}))
+        .sign_form("João Lima", json!({"answers": {PHOTO_QUESTION_ID: "yes"}}))
         .await;
     trip.edit(json!({"description": "New terms.", "questions": []}))
         .await;

@@ -33,14 +33,18 @@ async fn multiply_response(app: &TestApp, total_count: u32, is_replaced: bool) {
 #[tokio::test]
 async fn counts_separate_authorized_declined_and_void() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({"participantName": "Ana"})).await;
-    app.sign(&event, json!({"participantName": "Bruno"})).await;
-    app.sign(
+    app.sign_form(&event, json!({"participantName": "Ana"}))
+        .await;
+    app.sign_form(&event, json!({"participantName": "Bruno"}))
+        .await;
+    app.sign_form(
         &event,
         json!({"participantName": "Caio", "authorized": false}),
     )
     .await;
-    let mistake = app.sign(&event, json!({"participantName": "Davi"})).await;
+    let mistake = app
+        .sign_form(&event, json!({"participantName": "Davi"}))
+        .await;
 
     app.void_response(&organizer, &mistake, "Outra turma")
         .await
@@ -55,7 +59,7 @@ async fn a_child_who_answered_twice_is_two_responses_and_one_participant() {
     let (app, organizer, event) = start_with_open_event().await;
 
     for index in (1..=11).chain([1]) {
-        app.sign(&event, json!({"participantName": format!("Aluno {index}")}))
+        app.sign_form(&event, json!({"participantName": format!("Aluno {index}")}))
             .await;
     }
 
@@ -66,10 +70,10 @@ async fn a_child_who_answered_twice_is_two_responses_and_one_participant() {
 #[tokio::test]
 async fn two_spellings_of_a_name_in_one_class_are_possible_duplicates() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({"participantName": "João Lima"}))
+    app.sign_form(&event, json!({"participantName": "João Lima"}))
         .await;
     let father = json!({"participantName": " joao  LIMA ", "guardianPhone": "11 3456-7890"});
-    app.sign(&event, father).await;
+    app.sign_form(&event, father).await;
 
     let responses = app.list_responses(&organizer, &event).await;
 
@@ -89,7 +93,7 @@ async fn siblings_twins_and_namesakes_in_other_classes_are_not_duplicates() {
         ("Luísa Lima", "4A"),
         ("Ana Lima", "4A"),
     ] {
-        app.sign(
+        app.sign_form(
             &event,
             json!({"participantName": name, "className": class_name}),
         )
@@ -108,8 +112,8 @@ async fn siblings_twins_and_namesakes_in_other_classes_are_not_duplicates() {
 async fn the_same_child_in_two_events_is_not_a_duplicate() {
     let (app, organizer, event) = start_with_open_event().await;
     let other_event = app.publish_event(&organizer, json!({})).await;
-    app.sign(&other_event, json!({})).await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&other_event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
 
     let responses = app.list_responses(&organizer, &event).await;
 
@@ -122,8 +126,8 @@ async fn the_same_child_in_two_events_is_not_a_duplicate() {
 #[tokio::test]
 async fn voiding_one_of_two_duplicates_clears_both_flags_and_keeps_the_participant() {
     let (app, organizer, event) = start_with_open_event().await;
-    let first = app.sign(&event, json!({})).await;
-    app.sign(&event, json!({})).await;
+    let first = app.sign_form(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
 
     app.void_response(&organizer, &first, "Repetida")
         .await
@@ -143,9 +147,9 @@ async fn voiding_one_of_two_duplicates_clears_both_flags_and_keeps_the_participa
 #[tokio::test]
 async fn an_event_holds_at_most_ten_thousand_valid_responses() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     multiply_response(&app, 9_999, false).await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     let submission = app.prepare_submission(&event, json!({})).await;
 
     let reply = app.post_submission(&event, &submission).await;
@@ -160,12 +164,12 @@ async fn an_event_holds_at_most_ten_thousand_valid_responses() {
 #[tokio::test]
 async fn a_full_event_still_accepts_a_correction() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     multiply_response(&app, 10_000, false).await;
 
     let correction =
         json!({"authorized": false, "replacesReceiptToken": get_receipt_token(&receipt)});
-    app.sign(&event, correction).await;
+    app.sign_form(&event, correction).await;
 
     assert_eq!(
         app.reload_event(&organizer, &event).await["declinedCount"],
@@ -176,7 +180,7 @@ async fn a_full_event_still_accepts_a_correction() {
 #[tokio::test]
 async fn an_event_holds_at_most_ten_thousand_corrected_responses() {
     let (app, _, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     multiply_response(&app, 10_001, true).await;
     let correction = json!({"replacesReceiptToken": get_receipt_token(&receipt)});
     let submission = app.prepare_submission(&event, correction).await;
@@ -189,7 +193,7 @@ async fn an_event_holds_at_most_ten_thousand_corrected_responses() {
 #[tokio::test]
 async fn an_event_that_stores_thirty_thousand_responses_refuses_a_paper_answer() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     multiply_response(&app, 29_999, true).await;
     app.post_paper_answer(&organizer, &event, &build_form(json!({})))
         .await

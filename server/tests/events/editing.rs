@@ -77,7 +77,7 @@ async fn an_edit_needs_a_revision() {
 #[tokio::test]
 async fn responses_and_status_changes_do_not_raise_the_revision() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
 
     let closed = app
         .post_event_action(&organizer, &event, "close")
@@ -161,13 +161,13 @@ async fn editing_a_draft_stores_no_terms_version() {
 #[tokio::test]
 async fn an_earlier_response_keeps_the_terms_that_it_was_signed_under() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
 
     let moved = app
         .put_event(&organizer, &event, json!({"date": "2027-05-21"}))
         .await
         .json();
-    app.sign(&moved, json!({"participantName": "Ana Souza"}))
+    app.sign_form(&moved, json!({"participantName": "Ana Souza"}))
         .await;
 
     let responses = app.list_responses(&organizer, &event).await;
@@ -202,7 +202,7 @@ async fn a_duplicate_is_a_draft_without_date_deadline_or_responses() {
     let (app, organizer) = start_with_organizer().await;
     let input = json!({"deadline": "2027-05-10T12:00:00Z", "expectedCount": 30});
     let event = app.publish_event(&organizer, input).await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
 
     let reply = app.post_event_action(&organizer, &event, "duplicate").await;
 

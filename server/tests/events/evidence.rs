@@ -7,7 +7,7 @@ use crate::support::{build_signature_png, get_string};
 #[tokio::test]
 async fn the_content_hash_can_be_recomputed_from_the_response_its_terms_and_its_signature() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     let evidence = format!(
         concat!(

@@ -92,7 +92,7 @@ async fn an_event_without_classes_or_transport_needs_neither() {
         .publish_event(&organizer, json!({"classes": [], "transportOptions": []}))
         .await;
 
-    app.sign(&event, json!({"className": "", "transport": null}))
+    app.sign_form(&event, json!({"className": "", "transport": null}))
         .await;
 
     let response = &app.list_responses(&organizer, &event).await[0];
@@ -104,7 +104,7 @@ async fn answers_are_stored_without_the_blank_ones() {
     let (app, organizer, event) = start_with_questions().await;
     let answers = json!({ALLERGIES: " Amendoim\r\n<b>& ", CAN_SWIM: "no", SHIRT_SIZE: ""});
 
-    app.sign(&event, json!({"answers": answers})).await;
+    app.sign_form(&event, json!({"answers": answers})).await;
 
     let response = &app.list_responses(&organizer, &event).await[0];
     assert_eq!(
@@ -138,7 +138,7 @@ async fn an_invalid_answer_is_named_by_its_question() {
 async fn a_decline_needs_no_transport_and_no_answers() {
     let (app, organizer, event) = start_with_questions().await;
 
-    app.sign(
+    app.sign_form(
         &event,
         json!({"authorized": false, "transport": null, "answers": null}),
     )
@@ -154,7 +154,7 @@ async fn a_decline_needs_no_transport_and_no_answers() {
 async fn a_decline_keeps_no_transport_and_no_answers() {
     let (app, organizer, event) = start_with_questions().await;
 
-    app.sign(
+    app.sign_form(
         &event,
         json!({"authorized": false, "answers": {ALLERGIES: "Amendoim"}}),
     )

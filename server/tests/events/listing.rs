@@ -84,7 +84,8 @@ async fn the_date_is_the_same_in_every_zone() {
 async fn responses_are_listed_newest_first_also_within_one_millisecond() {
     let (app, organizer, event) = start_with_open_event().await;
     for name in ["Bruno", "Zeca", "Ana"] {
-        app.sign(&event, json!({"participantName": name})).await;
+        app.sign_form(&event, json!({"participantName": name}))
+            .await;
     }
 
     let responses = app.list_responses(&organizer, &event).await;
@@ -101,12 +102,12 @@ async fn acceptance_check_7_search_text_finds_a_response_by_name_or_class() {
     let event = app
         .publish_event(&organizer, json!({"classes": ["4A", "5º B"]}))
         .await;
-    app.sign(
+    app.sign_form(
         &event,
         json!({"participantName": "João Lima", "className": "5º B"}),
     )
     .await;
-    app.sign(
+    app.sign_form(
         &event,
         json!({"participantName": "Ana Souza", "className": "4A"}),
     )

@@ -49,7 +49,7 @@ async fn start_with_signed_event() -> (TestApp, TestUser, Value) {
     let event = app
         .publish_event(&organizer, json!({"inviteImageKey": key}))
         .await;
-    app.sign(&event, json!({"participantName": PARTICIPANT_NAME}))
+    app.sign_form(&event, json!({"participantName": PARTICIPANT_NAME}))
         .await;
     (app, organizer, event)
 }

@@ -62,7 +62,7 @@ async fn an_unattached_or_draft_invitation_is_served_only_to_its_owner() {
 async fn a_signature_is_served_only_to_the_event_owner() {
     let (app, organizer, event) = start_with_open_event().await;
     let other_organizer = app.sign_in("rui@escola.example").await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     let key = &app.list_responses(&organizer, &event).await[0]["signatureKey"];
 
     let reply = get_media(&app, key).bearer(&organizer.token).send().await;
@@ -82,11 +82,11 @@ async fn a_signature_is_served_only_to_the_event_owner() {
 #[tokio::test]
 async fn a_signature_is_served_uncached_to_the_owner_cookie() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     let key = &app.list_responses(&organizer, &event).await[0]["signatureKey"];
 
     let reply = get_media(&app, key)
-        .header("cookie", &organizer.cookie())
+        .header("cookie", &organizer.build_cookie_header())
         .send()
         .await;
 

@@ -13,10 +13,10 @@ fn take_messages(subscription: &mut Subscription) -> Vec<Value> {
 #[tokio::test]
 async fn a_new_response_is_pushed_as_it_is_listed_with_the_counts() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     let mut subscription = app.subscribe(&organizer);
 
-    app.sign(&event, json!({"authorized": false})).await;
+    app.sign_form(&event, json!({"authorized": false})).await;
 
     let expected = json!({
         "type": "response_created", "eventId": event["id"], "eventTitle": event["title"],
@@ -31,7 +31,7 @@ async fn another_account_receives_nothing() {
     let (app, organizer, event) = start_with_open_event().await;
     let mut subscription = app.subscribe(&app.sign_in("rui@escola.example").await);
 
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     app.delete_event(&organizer, &event)
         .await
         .assert_status(204);
@@ -64,10 +64,10 @@ async fn replays_and_refusals_push_nothing() {
 #[tokio::test]
 async fn a_correction_pushes_the_new_response_and_then_the_change() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     let mut subscription = app.subscribe(&organizer);
 
-    app.sign(
+    app.sign_form(
         &event,
         json!({"replacesReceiptToken": get_receipt_token(&receipt)}),
     )

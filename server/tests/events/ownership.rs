@@ -38,7 +38,7 @@ async fn another_organizer_finds_no_event_and_changes_nothing() {
 async fn another_organizer_can_neither_void_nor_erase_a_response() {
     let (app, organizer, event) = start_with_open_event().await;
     let other = app.sign_in("rui@escola.example").await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     app.void_response(&other, &receipt, "Repetida")
         .await

@@ -43,7 +43,7 @@ async fn a_paper_answer_counts_after_closing() {
 #[tokio::test]
 async fn a_paper_answer_for_a_child_who_has_signed_is_a_possible_duplicate() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
 
     let answer = build_form(json!({"guardianPhone": null}));
     let reply = app.post_paper_answer(&organizer, &event, &answer).await;

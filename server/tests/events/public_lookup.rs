@@ -20,7 +20,7 @@ async fn start_with_one_unknown_code_allowed() -> (TestApp, Value) {
 #[tokio::test]
 async fn the_public_view_has_only_what_families_need() {
     let (app, _, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
 
     let reply = get_public_event(&app, &event).await;
 
@@ -115,7 +115,7 @@ async fn unknown_codes_do_not_block_a_submission_to_a_code_already_found() {
 #[tokio::test]
 async fn a_receipt_token_opens_the_response_with_its_own_terms_and_signature() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     app.put_event(&organizer, &event, json!({"location": "Centro"}))
         .await
         .assert_status(200);

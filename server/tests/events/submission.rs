@@ -9,7 +9,7 @@ use crate::{assert_fields, start_with_open_event, start_with_organizer};
 async fn acceptance_check_4_signed_out_signing_gives_a_receipt_and_raises_the_count() {
     let (app, organizer, event) = start_with_open_event().await;
 
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     let groups = get_string(&receipt, "receiptNo").split('-');
     assert_eq!(groups.map(str::len).collect::<Vec<_>>(), [4, 4, 4]);
@@ -27,7 +27,7 @@ async fn the_organizer_sees_the_cleaned_submission() {
         "participantName": "Joa\u{303}o Lima", "className": "5º b", "source": "app",
     });
 
-    let receipt = app.sign(&event, typed).await;
+    let receipt = app.sign_form(&event, typed).await;
 
     let expected = json!({
         "id": receipt["id"], "eventId": event["id"], "receiptNo": receipt["receiptNo"],
@@ -44,7 +44,7 @@ async fn the_organizer_sees_the_cleaned_submission() {
 async fn the_receipt_url_holds_128_random_bits() {
     let (app, _, event) = start_with_open_event().await;
 
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     let token = get_receipt_token(&receipt);
     assert_eq!(
@@ -60,7 +60,7 @@ async fn the_server_clock_sets_the_signing_time() {
     app.clock.set("2027-05-04T07:15:00-03:00");
 
     let receipt = app
-        .sign(&event, json!({"signedAt": "2027-05-03T23:00:00Z"}))
+        .sign_form(&event, json!({"signedAt": "2027-05-03T23:00:00Z"}))
         .await;
 
     assert_eq!(receipt["signedAt"], "2027-05-04T10:15:00Z");
@@ -169,7 +169,7 @@ async fn responses_are_accepted_until_the_instant_of_the_deadline() {
     let deadline = json!({"deadline": "2027-05-10T18:00:00-03:00"});
     let event = app.publish_event(&organizer, deadline).await;
     app.clock.set("2027-05-10T17:59:59.999-03:00");
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     let late_submission = app.prepare_submission(&event, json!({})).await;
 
     app.clock.set("2027-05-10T18:00:00-03:00");

@@ -264,7 +264,7 @@ async fn attached_uploads_use_no_quota() {
             .await
             .assert_status(201)
             .json();
-        app.sign(&event, json!({"signatureKey": upload["key"]}))
+        app.sign_form(&event, json!({"signatureKey": upload["key"]}))
             .await;
     }
 }

@@ -7,7 +7,7 @@ use crate::{assert_fields, collect_field, get_media, start_with_open_event};
 #[tokio::test]
 async fn voiding_changes_only_the_status_and_the_reason() {
     let (app, organizer, event) = start_with_open_event().await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     let response = &app.list_responses(&organizer, &event).await[0];
 
     let reply = app
@@ -24,7 +24,7 @@ async fn voiding_changes_only_the_status_and_the_reason() {
 #[tokio::test]
 async fn voiding_needs_a_reason_of_at_most_500_characters() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     for (reason, expected_code) in [(" ", "required"), (&"a".repeat(501), "too_long")] {
         let reply = app.void_response(&organizer, &receipt, reason).await;
@@ -39,7 +39,7 @@ async fn voiding_needs_a_reason_of_at_most_500_characters() {
 #[tokio::test]
 async fn voiding_again_keeps_the_first_reason_and_the_count() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     app.void_response(&organizer, &receipt, "Primeira")
         .await
         .assert_status(200);
@@ -56,7 +56,7 @@ async fn voiding_again_keeps_the_first_reason_and_the_count() {
 #[tokio::test]
 async fn a_valid_response_cannot_be_erased() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     let reply = app.erase_response(&organizer, &receipt).await;
 
@@ -66,7 +66,7 @@ async fn a_valid_response_cannot_be_erased() {
 #[tokio::test]
 async fn an_erased_response_is_unreachable_at_once() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     let response = app
         .void_response(&organizer, &receipt, "A pedido")
         .await
@@ -108,11 +108,11 @@ async fn a_replay_does_not_restore_an_erased_response() {
 #[tokio::test]
 async fn a_correction_voids_the_response_that_it_replaces() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     let correction =
         json!({"authorized": false, "replacesReceiptToken": get_receipt_token(&receipt)});
-    app.sign(&event, correction).await;
+    app.sign_form(&event, correction).await;
 
     let responses = app.list_responses(&organizer, &event).await;
     assert_fields(
@@ -128,7 +128,7 @@ async fn a_correction_voids_the_response_that_it_replaces() {
 #[tokio::test]
 async fn a_refused_correction_leaves_the_first_response_valid() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     let correction =
         json!({"signatureKey": "unknown", "replacesReceiptToken": get_receipt_token(&receipt)});
     let submission = app.prepare_submission(&event, correction).await;
@@ -145,7 +145,7 @@ async fn a_refused_correction_leaves_the_first_response_valid() {
 async fn a_correction_cannot_void_a_response_to_another_event() {
     let (app, organizer, event) = start_with_open_event().await;
     let other_event = app.publish_event(&organizer, json!({})).await;
-    let receipt = app.sign(&other_event, json!({})).await;
+    let receipt = app.sign_form(&other_event, json!({})).await;
     let correction = json!({"replacesReceiptToken": get_receipt_token(&receipt)});
     let submission = app.prepare_submission(&event, correction).await;
 
@@ -157,12 +157,12 @@ async fn a_correction_cannot_void_a_response_to_another_event() {
 #[tokio::test]
 async fn correcting_a_voided_response_keeps_the_organizer_reason() {
     let (app, organizer, event) = start_with_open_event().await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     app.void_response(&organizer, &receipt, "Turma errada")
         .await
         .assert_status(200);
 
-    app.sign(
+    app.sign_form(
         &event,
         json!({"replacesReceiptToken": get_receipt_token(&receipt)}),
     )

@@ -18,7 +18,7 @@ async fn get_copy(app: &TestApp, receipt: &Value) -> TestResponse {
 #[tokio::test]
 async fn the_copy_shows_the_response_its_signature_and_its_hash() {
     let (app, user, event) = start_with_event(json!({})).await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     let responses = app.list_responses(&user, &event).await;
 
     get_copy(&app, &receipt)
@@ -45,7 +45,7 @@ async fn the_copy_lists_every_question_with_its_answer() {
     ]}))
     .await;
     let receipt = app
-        .sign(&event, json!({"answers": {photos_id: "yes"}}))
+        .sign_form(&event, json!({"answers": {photos_id: "yes"}}))
         .await;
 
     get_copy(&app, &receipt).await.assert_contains(&[
@@ -59,7 +59,7 @@ async fn the_copy_lists_every_question_with_its_answer() {
 #[tokio::test]
 async fn the_copy_keeps_the_terms_that_were_signed() {
     let (app, user, event) = start_with_event(json!({"description": "First terms"})).await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     let changes = json!({"description": "Second terms", "date": "2027-05-21"});
     app.put_event(&user, &event, changes)
         .await
@@ -78,7 +78,7 @@ async fn the_copy_keeps_the_terms_that_were_signed() {
 #[tokio::test]
 async fn a_void_copy_says_so_without_the_organizer_reason() {
     let (app, user, event) = start_with_event(json!({})).await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     app.void_response(&user, &receipt, "Custody dispute").await;
 
     let response = get_copy(&app, &receipt).await;
@@ -90,8 +90,8 @@ async fn a_void_copy_says_so_without_the_organizer_reason() {
 #[tokio::test]
 async fn a_corrected_copy_says_that_it_was_replaced() {
     let (app, _, event) = start_with_event(json!({})).await;
-    let receipt = app.sign(&event, json!({})).await;
-    app.sign(
+    let receipt = app.sign_form(&event, json!({})).await;
+    app.sign_form(
         &event,
         json!({"replacesReceiptToken": get_receipt_token(&receipt)}),
     )
@@ -107,7 +107,7 @@ async fn the_guardian_text_is_never_markup() {
     let (app, _, event) = start_with_event(json!({})).await;
     let name = "\"><b>%{name}";
     let receipt = app
-        .sign(
+        .sign_form(
             &event,
             json!({"guardianName": name, "participantName": name}),
         )
@@ -122,7 +122,7 @@ async fn the_guardian_text_is_never_markup() {
 #[tokio::test]
 async fn the_copy_is_never_cached() {
     let (app, _, event) = start_with_event(json!({})).await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     assert_eq!(
         get_copy(&app, &receipt)
@@ -136,7 +136,7 @@ async fn the_copy_is_never_cached() {
 #[tokio::test]
 async fn the_receipt_number_is_not_a_receipt_token() {
     let (app, _, event) = start_with_event(json!({})).await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     let path = format!("/r/{}", get_string(&receipt, "receiptNo"));
     app.get(&path).send().await.assert_status(404);
@@ -145,7 +145,7 @@ async fn the_receipt_number_is_not_a_receipt_token() {
 #[tokio::test]
 async fn the_copy_of_a_deleted_event_is_not_found() {
     let (app, user, event) = start_with_event(json!({})).await;
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
     app.delete_event(&user, &event).await;
 
     get_copy(&app, &receipt)

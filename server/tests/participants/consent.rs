@@ -1,6 +1,8 @@
 use serde_json::{Value, json};
 
-use crate::support::trip::{ALLERGY_QUESTION_ID, BUS, CAR, PHOTO_QUESTION_ID, Trip, pluck};
+use crate::support::trip::{
+    ALLERGY_QUESTION_ID, BUS, CAR, PHOTO_QUESTION_ID, Trip, list_field_values,
+};
 
 #[tokio::test]
 async fn participants_are_in_portuguese_name_order() {
@@ -9,7 +11,7 @@ async fn participants_are_in_portuguese_name_order() {
         trip.authorize(name).await;
     }
     assert_eq!(
-        pluck(&trip.list_participants().await, "participantName"),
+        list_field_values(&trip.list_participants().await, "participantName"),
         ["Álvaro", "ana", "Bruno", "Érica", "Zeca"]
     );
 }
@@ -18,13 +20,13 @@ async fn participants_are_in_portuguese_name_order() {
 async fn agreeing_responses_give_one_row_with_every_guardian_and_answer() {
     let trip = Trip::publish().await;
     let first_id = trip
-        .sign(
+        .sign_form(
             "João Lima",
             json!({"answers": {ALLERGY_QUESTION_ID: "Peanuts"}}),
         )
         .await;
     let father = json!({"guardianName": "Paulo Lima", "guardianPhone": "1134567890", "answers": {ALLERGY_QUESTION_ID: "Asthma"}});
-    let second_id = trip.sign(" joao  LIMA ", father).await;
+    let second_id = trip.sign_form(" joao  LIMA ", father).await;
 
     let row = trip.get_participant(&first_id).await;
     assert_eq!(row["participantName"], "João Lima");
@@ -32,7 +34,7 @@ async fn agreeing_responses_give_one_row_with_every_guardian_and_answer() {
     assert_eq!(row["transport"], BUS);
     assert_eq!(row["responseIds"], json!([second_id, first_id]));
     assert_eq!(
-        pluck(&row["guardians"], "phone"),
+        list_field_values(&row["guardians"], "phone"),
         ["1134567890", "11987654321"]
     );
     assert_eq!(
@@ -71,7 +73,11 @@ async fn different_transport_is_a_transport_conflict() {
     let trip = Trip::publish().await;
     trip.authorize("Cecília Araújo").await;
     let row = trip
-        .get_participant(&trip.sign("Cecília Araújo", json!({"transport": CAR})).await)
+        .get_participant(
+            &trip
+                .sign_form("Cecília Araújo", json!({"transport": CAR}))
+                .await,
+        )
         .await;
     assert_eq!(
         [&row["consentStatus"], &row["conflictKind"]],
@@ -86,7 +92,7 @@ async fn a_void_response_is_left_out() {
     trip.void(&trip.decline("Cecília Araújo").await).await;
     trip.void(&trip.authorize("Heitor Rocha").await).await;
     assert_eq!(
-        pluck(&trip.list_participants().await, "consentStatus"),
+        list_field_values(&trip.list_participants().await, "consentStatus"),
         ["authorized"]
     );
 }
@@ -143,7 +149,7 @@ async fn voiding_the_selected_response_leaves_the_other_to_decide() {
     let (trip, response_id) = resolve_conflict().await;
     trip.void(&response_id).await;
     assert_eq!(
-        pluck(&trip.list_participants().await, "consentStatus"),
+        list_field_values(&trip.list_participants().await, "consentStatus"),
         ["declined"]
     );
 }
@@ -166,7 +172,7 @@ async fn moving_the_date_marks_only_those_who_have_not_signed_again() {
     trip.edit(json!({"date": "2027-05-21"})).await;
     trip.authorize("João Lima").await;
     assert_eq!(
-        pluck(&trip.list_participants().await, "hasOutdatedEventDetails"),
+        list_field_values(&trip.list_participants().await, "hasOutdatedEventDetails"),
         [true, false]
     );
 }
@@ -177,13 +183,13 @@ async fn changing_only_the_title_marks_nobody() {
     trip.authorize("Ana Souza").await;
     trip.edit(json!({"title": "A day at the zoo"})).await;
     assert_eq!(
-        pluck(&trip.list_participants().await, "hasOutdatedEventDetails"),
+        list_field_values(&trip.list_participants().await, "hasOutdatedEventDetails"),
         [false]
     );
 }
 
 async fn list_similar_declines(trip: &Trip, response_id: &str) -> Vec<Value> {
-    pluck(
+    list_field_values(
         &trip.get_participant(response_id).await["similarDeclinedParticipants"],
         "participantName",
     )
@@ -194,7 +200,7 @@ async fn an_authorized_child_is_noted_beside_a_similar_decline_in_the_same_class
     let trip = Trip::publish().await;
     let response_id = trip.authorize("Ana Souza").await;
     trip.decline("Ana Clara de Souza").await;
-    trip.sign(
+    trip.sign_form(
         "Ana Beatriz Souza",
         json!({"authorized": false, "className": "4A"}),
     )
@@ -211,7 +217,7 @@ async fn a_similar_decline_is_noted_across_a_renamed_class() {
     trip.decline("Ana Souza").await;
     trip.edit(json!({"classes": ["4A", "Quinto B"]})).await;
     let response_id = trip
-        .sign("Ana Souza", json!({"className": "Quinto B"}))
+        .sign_form("Ana Souza", json!({"className": "Quinto B"}))
         .await;
     assert_eq!(
         list_similar_declines(&trip, &response_id).await,
@@ -224,7 +230,7 @@ async fn a_decline_is_compared_under_the_name_and_class_of_its_roster_entry() {
     let trip = Trip::publish().await;
     let entries = trip.paste_roster("Ana Clara de Souza;5B").await;
     let decline = json!({"authorized": false, "className": "4A"});
-    let decline_id = trip.sign("Aninha", decline).await;
+    let decline_id = trip.sign_form("Aninha", decline).await;
     trip.link_to_entry(&decline_id, &entries[0]["id"]).await;
     let response_id = trip.authorize("Ana Souza").await;
     assert_eq!(
@@ -250,7 +256,9 @@ async fn an_authorized_child_is_compared_under_the_name_of_its_roster_entry() {
 async fn an_answer_to_a_reworded_question_keeps_the_words_that_the_guardian_saw() {
     let trip = Trip::publish().await;
     let answers = json!({ALLERGY_QUESTION_ID: "Peanuts", PHOTO_QUESTION_ID: "yes"});
-    let response_id = trip.sign("Ana Souza", json!({"answers": answers})).await;
+    let response_id = trip
+        .sign_form("Ana Souza", json!({"answers": answers}))
+        .await;
     let signed_questions = trip.get_json("").await["questions"].take();
     let mut questions = signed_questions.clone();
     questions[0]["label"] = json!("allergies?");
@@ -274,7 +282,7 @@ async fn twins_are_two_rows_without_a_note() {
     trip.authorize("Ana Lima").await;
     trip.decline("Alice Lima").await;
     assert_eq!(
-        pluck(
+        list_field_values(
             &trip.list_participants().await,
             "similarDeclinedParticipants"
         ),

@@ -2,7 +2,7 @@
 
 use serde_json::{Value, json};
 
-use crate::support::trip::{CAR, Trip, pluck};
+use crate::support::trip::{CAR, Trip, list_field_values};
 use crate::support::{get_receipt_token, get_string, merge_json};
 
 const OTHER_PHONE: &str = "1134567890";
@@ -11,7 +11,9 @@ const OTHER_PHONE: &str = "1134567890";
 async fn sign_for_ana(trip: &Trip, overrides: Value) -> Value {
     let child = json!({"participantName": "Ana Souza", "className": "5º B"});
     let event = trip.get_json("").await;
-    trip.app.sign(&event, merge_json(&child, overrides)).await
+    trip.app
+        .sign_form(&event, merge_json(&child, overrides))
+        .await
 }
 
 async fn correct_response(trip: &Trip, receipt: &Value, overrides: Value) -> Value {
@@ -80,11 +82,11 @@ async fn after_a_mistaken_merge_is_split_another_guardians_decline_reaches_the_r
 
     let participants = trip.list_participants().await;
     assert_eq!(
-        pluck(&participants, "participantName"),
+        list_field_values(&participants, "participantName"),
         ["Ana Lima", "Ana Souza"]
     );
     assert_eq!(
-        pluck(&participants, "consentStatus"),
+        list_field_values(&participants, "consentStatus"),
         ["authorized", "conflict"]
     );
 }
@@ -104,7 +106,7 @@ async fn a_correction_after_a_class_is_renamed_conflicts_with_the_other_guardian
     .await;
 
     assert_eq!(
-        pluck(&trip.list_participants().await, "conflictKind"),
+        list_field_values(&trip.list_participants().await, "conflictKind"),
         ["transport"]
     );
 }

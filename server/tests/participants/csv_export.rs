@@ -21,7 +21,7 @@ async fn read_column(trip: &Trip, column: &str) -> Vec<String> {
 }
 
 async fn answer_allergy_question(trip: &Trip, answer: &str) {
-    trip.sign(
+    trip.sign_form(
         "João Lima",
         json!({"answers": {ALLERGY_QUESTION_ID: answer}}),
     )
@@ -31,7 +31,7 @@ async fn answer_allergy_question(trip: &Trip, answer: &str) {
 #[tokio::test]
 async fn the_portuguese_file_has_a_byte_order_mark_semicolons_and_a_column_per_question() {
     let trip = Trip::publish().await;
-    trip.sign(
+    trip.sign_form(
         "Conceição D'Ávila",
         json!({"answers": {ALLERGY_QUESTION_ID: "Pólen; \"ovo\"", PHOTO_QUESTION_ID: "no"}}),
     )

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
 use crate::support::TestResponse;
-use crate::support::trip::{Trip, pluck};
+use crate::support::trip::{Trip, list_field_values};
 
 async fn dismiss(trip: &Trip, response_id: &str, entry_ids: Value) -> TestResponse {
     let path = trip
@@ -11,7 +11,7 @@ async fn dismiss(trip: &Trip, response_id: &str, entry_ids: Value) -> TestRespon
 }
 
 async fn list_suggested_names(trip: &Trip, response_id: &str) -> Vec<Value> {
-    pluck(
+    list_field_values(
         &trip.get_participant(response_id).await["rosterSuggestions"],
         "participantName",
     )
@@ -96,7 +96,9 @@ async fn an_entry_that_fits_two_children_goes_to_the_one_that_was_not_dismissed(
     let trip = Trip::publish().await;
     let entries = trip.paste_roster("João Lima").await;
     let dismissed_id = trip.authorize("João Lima").await;
-    let other_id = trip.sign("João Lima", json!({"className": "4A"})).await;
+    let other_id = trip
+        .sign_form("João Lima", json!({"className": "4A"}))
+        .await;
     dismiss(&trip, &dismissed_id, json!([entries[0]["id"]])).await;
     assert_eq!(
         trip.get_participant(&other_id).await["rosterEntryId"],

@@ -3,6 +3,7 @@ mod corrections;
 mod csv_export;
 mod dismissed_suggestions;
 mod merging;
+mod notifications;
 mod ownership;
 mod roster;
 mod roster_editing;

@@ -2,7 +2,7 @@ use podeir_server::events::erase_deleted_events;
 use serde_json::{Value, json};
 
 use crate::support::get_string;
-use crate::support::trip::{Trip, pluck};
+use crate::support::trip::{Trip, list_field_values};
 
 fn build_numbered_names(count: usize) -> Vec<String> {
     (0..count)
@@ -81,8 +81,14 @@ async fn saving_cleans_names_and_spells_classes_as_the_event_does() {
         .assert_status(200);
 
     let stored = &trip.get_json("/roster").await["entries"];
-    assert_eq!(pluck(stored, "participantName"), ["Érica Luz", "Zeca Dias"]);
-    assert_eq!(pluck(stored, "className"), [Value::Null, json!("5º B")]);
+    assert_eq!(
+        list_field_values(stored, "participantName"),
+        ["Érica Luz", "Zeca Dias"]
+    );
+    assert_eq!(
+        list_field_values(stored, "className"),
+        [Value::Null, json!("5º B")]
+    );
 }
 
 #[tokio::test]
@@ -104,7 +110,7 @@ async fn an_empty_list_removes_the_roster_and_keeps_the_participants() {
     trip.paste_roster("").await;
     assert_eq!(trip.get_json("").await["rosterCount"], 0);
     assert_eq!(
-        pluck(&trip.list_participants().await, "participantName"),
+        list_field_values(&trip.list_participants().await, "participantName"),
         ["Ana Souza"]
     );
 }

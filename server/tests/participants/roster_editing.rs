@@ -2,7 +2,7 @@
 
 use serde_json::{Value, json};
 
-use crate::support::trip::{Trip, pluck};
+use crate::support::trip::{Trip, list_field_values};
 use crate::support::{TestResponse, get_string};
 
 async fn add_names(trip: &Trip, names: &[&str]) -> TestResponse {
@@ -25,7 +25,7 @@ async fn remove_entry(trip: &Trip, entry: &Value) {
 }
 
 async fn list_names(trip: &Trip) -> Vec<Value> {
-    pluck(
+    list_field_values(
         &trip.get_json("/roster").await["entries"],
         "participantName",
     )
@@ -59,7 +59,10 @@ async fn a_namesake_in_another_class_is_added() {
     let trip = Trip::publish().await;
     trip.paste_roster("João Lima;4A").await;
     let roster = add_names(&trip, &["João Lima"]).await.json();
-    assert_eq!(pluck(&roster["entries"], "className"), ["4A", "5º B"]);
+    assert_eq!(
+        list_field_values(&roster["entries"], "className"),
+        ["4A", "5º B"]
+    );
 }
 
 #[tokio::test]

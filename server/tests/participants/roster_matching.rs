@@ -1,10 +1,10 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::trip::{Trip, pluck};
+use crate::support::trip::{Trip, list_field_values};
 
 async fn list_suggestions(trip: &Trip, response_id: &str, field: &str) -> Vec<Value> {
-    pluck(
+    list_field_values(
         &trip.get_participant(response_id).await["rosterSuggestions"],
         field,
     )
@@ -26,9 +26,12 @@ async fn a_response_matches_by_normalized_name_and_class() {
     trip.authorize("João Lima").await;
 
     let list = trip.get_json("/participants").await;
-    assert_eq!(pluck(&list["unansweredRosterEntries"], "className"), ["4A"]);
     assert_eq!(
-        pluck(&list["participants"], "participantName"),
+        list_field_values(&list["unansweredRosterEntries"], "className"),
+        ["4A"]
+    );
+    assert_eq!(
+        list_field_values(&list["participants"], "participantName"),
         ["João Lima"]
     );
 }
@@ -73,7 +76,9 @@ async fn a_response_without_a_class_shows_the_namesakes_of_every_class() {
     let trip = Trip::publish().await;
     trip.edit(json!({"classes": []})).await;
     trip.paste_roster("João Lima;4A\nJoão Lima;5B").await;
-    let response_id = trip.sign("João Lima", json!({"className": null})).await;
+    let response_id = trip
+        .sign_form("João Lima", json!({"className": null}))
+        .await;
     assert_eq!(
         list_suggestions(&trip, &response_id, "className").await,
         ["4A", "5B"]
@@ -85,9 +90,10 @@ async fn an_entry_that_fits_two_children_is_given_to_neither() {
     let trip = Trip::publish().await;
     trip.paste_roster("João Lima").await;
     trip.authorize("João Lima").await;
-    trip.sign("João Lima", json!({"className": "4A"})).await;
+    trip.sign_form("João Lima", json!({"className": "4A"}))
+        .await;
     assert_eq!(
-        pluck(&trip.list_participants().await, "rosterEntryId"),
+        list_field_values(&trip.list_participants().await, "rosterEntryId"),
         [Value::Null, Value::Null]
     );
 }
@@ -134,7 +140,7 @@ async fn a_link_holds_although_a_void_response_was_spelled_like_the_entry() {
         .await;
     trip.decline("Ana Clara de Souza").await;
     assert_eq!(
-        pluck(&trip.list_participants().await, "consentStatus"),
+        list_field_values(&trip.list_participants().await, "consentStatus"),
         ["conflict"]
     );
 }
@@ -151,7 +157,7 @@ async fn confirming_an_answered_entry_makes_its_responses_one_participant() {
     )
     .await;
     assert_eq!(
-        pluck(&trip.list_participants().await, "consentStatus"),
+        list_field_values(&trip.list_participants().await, "consentStatus"),
         ["conflict"]
     );
 }
@@ -205,7 +211,7 @@ async fn paper_answers_for_two_namesakes_are_two_participants() {
         .put("/roster", json!({"entries": [entry, entry]}))
         .await
         .json();
-    for entry_id in pluck(&roster["entries"], "id") {
+    for entry_id in list_field_values(&roster["entries"], "id") {
         trip.record_paper_answer("João Lima", json!({"rosterEntryId": entry_id}))
             .await
             .assert_status(201);

@@ -3,7 +3,7 @@ use base64::prelude::BASE64_STANDARD;
 use image::{GenericImageView, ImageFormat};
 use serde_json::{Value, json};
 
-use crate::support::trip::{Trip, pluck};
+use crate::support::trip::{Trip, list_field_values};
 use crate::support::{build_signature_png, get_string};
 
 #[tokio::test]
@@ -33,7 +33,10 @@ async fn the_jpeg_format_replaces_each_png_with_a_print_copy() {
     let image = image::load_from_memory_with_format(&jpeg, ImageFormat::Jpeg).unwrap();
     assert_eq!(image.dimensions(), (48, 24));
     assert_eq!(forms[1]["signatureJpeg"], Value::Null);
-    assert_eq!(pluck(forms, "signaturePng"), [Value::Null, Value::Null]);
+    assert_eq!(
+        list_field_values(forms, "signaturePng"),
+        [Value::Null, Value::Null]
+    );
 }
 
 #[tokio::test]
@@ -43,7 +46,7 @@ async fn a_paper_answer_has_no_signature() {
         .await
         .assert_status(201);
     assert_eq!(
-        pluck(
+        list_field_values(
             &trip.get_json("/signed-forms").await["responses"],
             "signaturePng"
         ),
@@ -57,7 +60,7 @@ async fn a_page_carries_the_terms_that_its_forms_were_signed_under() {
     trip.authorize("João Lima").await;
     trip.edit(json!({"date": "2027-05-21"})).await;
     assert_eq!(
-        pluck(
+        list_field_values(
             &trip.get_json("/signed-forms").await["termsVersions"],
             "date"
         ),
@@ -75,7 +78,7 @@ async fn pages_hold_the_valid_responses_oldest_first() {
 
     let first_page = trip.get_json("/signed-forms?limit=2").await;
     assert_eq!(
-        pluck(&first_page["responses"], "participantName"),
+        list_field_values(&first_page["responses"], "participantName"),
         ["Zeca Dias", "Ana Souza"]
     );
     assert_eq!(
@@ -84,7 +87,7 @@ async fn pages_hold_the_valid_responses_oldest_first() {
     );
     let last_page = trip.get_json("/signed-forms?limit=2&offset=2").await;
     assert_eq!(
-        pluck(&last_page["responses"], "participantName"),
+        list_field_values(&last_page["responses"], "participantName"),
         ["João Lima"]
     );
     assert_eq!(last_page["nextOffset"], Value::Null);
@@ -101,7 +104,7 @@ async fn response_ids_restrict_the_set_to_those_that_are_valid() {
     let page = trip
         .get_json(&format!("/signed-forms?responseIds={void_id},{valid_id}"))
         .await;
-    assert_eq!(pluck(&page["responses"], "id"), [valid_id]);
+    assert_eq!(list_field_values(&page["responses"], "id"), [valid_id]);
     assert_eq!(page["totalCount"], 1);
 }
 

@@ -37,7 +37,7 @@ async fn a_pasted_roster_of_30_and_25_responses_give_the_exact_waiting_list_and_
         .assert_status(201);
     trip.decline("Érica Luz").await;
     for name in &NAMES[14..21] {
-        trip.sign(name, json!({"transport": CAR})).await;
+        trip.sign_form(name, json!({"transport": CAR})).await;
     }
     for name in &NAMES[21..24] {
         trip.authorize(name).await;

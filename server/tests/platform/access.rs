@@ -109,7 +109,7 @@ impl Fixture {
         let app = TestApp::start().await;
         let owner = app.sign_in(EMAIL).await;
         let event = app.publish_event(&owner, json!({})).await;
-        app.sign(&event, json!({})).await;
+        app.sign_form(&event, json!({})).await;
         let response = app.list_responses(&owner, &event).await.remove(0);
         let roster = app
             .put(&build_event_path(&event, "/roster"))

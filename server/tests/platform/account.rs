@@ -72,8 +72,8 @@ async fn deletion_removes_the_accounts_events_and_no_others() {
     );
     let deleted_event = app.publish_event(&marta, json!({})).await;
     let kept_event = app.publish_event(&ana, json!({})).await;
-    app.sign(&deleted_event, json!({})).await;
-    app.sign(&kept_event, json!({})).await;
+    app.sign_form(&deleted_event, json!({})).await;
+    app.sign_form(&kept_event, json!({})).await;
 
     app.delete_account(&marta, EMAIL).await.assert_status(204);
 

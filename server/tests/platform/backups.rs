@@ -36,7 +36,7 @@ async fn a_restored_backup_has_the_sessions_responses_and_signatures() {
     let (app, directory) = start_with_backups().await;
     let user = app.sign_in(EMAIL).await;
     let event = app.publish_event(&user, json!({})).await;
-    app.sign(&event, json!({})).await;
+    app.sign_form(&event, json!({})).await;
     run_daily_backup(app.state.clone()).await.unwrap();
 
     fs::rename(

@@ -39,7 +39,7 @@ async fn create_personal_event(app: &TestApp) -> Value {
         .send()
         .await
         .assert_status(200);
-    app.sign(&event, build_personal_fields()).await;
+    app.sign_form(&event, build_personal_fields()).await;
     assert_eq!(list_texts_on_disk(app), PERSONAL_TEXTS);
     event
 }

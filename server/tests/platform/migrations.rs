@@ -83,7 +83,7 @@ async fn an_event_of_the_first_release_accepts_new_responses() {
     let user = app.sign_in(EMAIL).await;
     let event = app.get("/events").bearer(&user.token).send().await.json()["events"][0].take();
 
-    app.sign(&event, json!({"participantName": "Alice Lima"}))
+    app.sign_form(&event, json!({"participantName": "Alice Lima"}))
         .await;
 
     assert_eq!(app.reload_event(&user, &event).await["responseCount"], 3);

@@ -99,7 +99,7 @@ async fn three_hundred_families_sign_from_one_network_within_a_minute() {
             look_up_code(&app, get_string(&event, "code"), CLIENT_ADDRESS)
                 .await
                 .assert_status(200);
-            app.sign(&event, json!({"participantName": format!("Aluno {index}")}))
+            app.sign_form(&event, json!({"participantName": format!("Aluno {index}")}))
                 .await;
         })
         .await;

@@ -12,7 +12,7 @@ async fn is_cookie_accepted(method: Method, headers: &[(&str, &str)]) -> bool {
     let user = app.sign_in(EMAIL).await;
     let mut request = Request::builder()
         .method(method)
-        .header("cookie", user.cookie());
+        .header("cookie", user.build_cookie_header());
     for (name, value) in headers {
         request = request.header(*name, *value);
     }
@@ -90,7 +90,7 @@ async fn the_json_api_does_not_accept_the_cookie() {
     let user = app.sign_in(EMAIL).await;
 
     app.get("/me")
-        .header("cookie", &user.cookie())
+        .header("cookie", &user.build_cookie_header())
         .send()
         .await
         .assert_status(401);

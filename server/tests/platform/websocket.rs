@@ -66,7 +66,7 @@ async fn a_new_response_reaches_every_socket_of_its_organizer() {
     let phone = Socket::connect_until_ready(&app, &user).await;
     let laptop = Socket::connect_until_ready(&app, &user).await;
 
-    let receipt = app.sign(&event, json!({})).await;
+    let receipt = app.sign_form(&event, json!({})).await;
 
     for mut socket in [phone, laptop] {
         let message = socket.receive_json().await;
@@ -82,7 +82,7 @@ async fn a_socket_receives_nothing_of_another_account() {
     let other_event = app
         .publish_event(&app.sign_in("ana@example.com").await, json!({}))
         .await;
-    app.sign(&other_event, json!({})).await;
+    app.sign_form(&other_event, json!({})).await;
 
     let own_event = app.create_draft(&user, json!({})).await;
 
@@ -201,8 +201,14 @@ async fn a_socket_that_falls_behind_is_dropped_without_ending_its_session() {
 async fn the_cookie_authenticates_a_same_origin_socket() {
     let (app, user) = start_with_user().await;
 
-    let mut socket =
-        Socket::connect(&app, &[("cookie", &user.cookie()), ("origin", PUBLIC_URL)]).await;
+    let mut socket = Socket::connect(
+        &app,
+        &[
+            ("cookie", &user.build_cookie_header()),
+            ("origin", PUBLIC_URL),
+        ],
+    )
+    .await;
 
     assert_eq!(socket.receive_json().await, json!({"type": "ready"}));
 }
@@ -212,7 +218,10 @@ async fn the_cookie_does_not_authenticate_a_socket_of_another_origin() {
     let (app, user) = start_with_user().await;
     let mut socket = Socket::connect(
         &app,
-        &[("cookie", &user.cookie()), ("origin", "http://other.test")],
+        &[
+            ("cookie", &user.build_cookie_header()),
+            ("origin", "http://other.test"),
+        ],
     )
     .await;
 

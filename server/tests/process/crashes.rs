@@ -15,7 +15,7 @@ async fn sign_until_disconnected(
     receipts: mpsc::UnboundedSender<Value>,
 ) {
     loop {
-        match client.sign(&code).await {
+        match client.sign_form(&code).await {
             Ok(receipt) => receipts.send(receipt).unwrap(),
             Err(error) => return assert!(!error.is_status(), "{error}"),
         }

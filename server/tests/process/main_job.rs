@@ -74,7 +74,7 @@ async fn run_main_job(directory: &TempDir) -> MainJob {
     )
     .await
     .unwrap();
-    let receipt = client.sign(get_string(&event, "code")).await.unwrap();
+    let receipt = client.sign_form(get_string(&event, "code")).await.unwrap();
     client
         .get(&format!("/r/{}", get_receipt_token(&receipt)))
         .send()

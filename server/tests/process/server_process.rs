@@ -92,7 +92,7 @@ impl ApiClient {
     }
 
     /// Uploads a signature, submits a form and returns the receipt.
-    pub async fn sign(&self, code: &str) -> reqwest::Result<Value> {
+    pub async fn sign_form(&self, code: &str) -> reqwest::Result<Value> {
         let file = Part::bytes(build_signature_png()).file_name("signature.png");
         let form = Form::new()
             .text("eventCode", code.to_owned())

@@ -134,7 +134,7 @@ impl TestApp {
     }
 
     /// Submits a response and returns its receipt, with the response's `id` added.
-    pub async fn sign(&self, event: &Value, overrides: Value) -> Value {
+    pub async fn sign_form(&self, event: &Value, overrides: Value) -> Value {
         let submission = self.prepare_submission(event, overrides).await;
         let response = self.post_submission(event, &submission).await;
         let receipt = response.assert_status(201).json();

@@ -56,7 +56,7 @@ pub struct TestUser {
 
 impl TestUser {
     /// The `Cookie` header of this user's browser.
-    pub fn cookie(&self) -> String {
+    pub fn build_cookie_header(&self) -> String {
         format!("podeir_session={}", self.token)
     }
 }

@@ -17,7 +17,7 @@ pub struct Trip {
 }
 
 /// Returns `field` of each item of `list`.
-pub fn pluck(list: &Value, field: &str) -> Vec<Value> {
+pub fn list_field_values(list: &Value, field: &str) -> Vec<Value> {
     list.as_array()
         .unwrap()
         .iter()
@@ -94,11 +94,11 @@ impl Trip {
 
     /// Signs for a child of 5º B who goes by bus. Returns the response's id.
     pub async fn authorize(&self, participant_name: &str) -> String {
-        self.sign(participant_name, json!({})).await
+        self.sign_form(participant_name, json!({})).await
     }
 
     pub async fn decline(&self, participant_name: &str) -> String {
-        self.sign(
+        self.sign_form(
             participant_name,
             json!({"authorized": false, "transport": null}),
         )
@@ -106,11 +106,11 @@ impl Trip {
     }
 
     /// Like `authorize`, with `overrides` in place of the submission's defaults.
-    pub async fn sign(&self, participant_name: &str, overrides: Value) -> String {
+    pub async fn sign_form(&self, participant_name: &str, overrides: Value) -> String {
         let child = json!({"participantName": participant_name, "className": "5º B"});
         let receipt = self
             .app
-            .sign(&self.get_json("").await, merge_json(&child, overrides))
+            .sign_form(&self.get_json("").await, merge_json(&child, overrides))
             .await;
         get_string(&receipt, "id").to_owned()
     }
@@ -163,7 +163,7 @@ impl Trip {
     }
 
     pub async fn list_waiting_names(&self) -> Vec<Value> {
-        pluck(
+        list_field_values(
             &self.get_json("/participants").await["unansweredRosterEntries"],
             "participantName",
         )

@@ -8,24 +8,29 @@ import {
   saveEvent,
   waitForDetail,
 } from '../../testing/editor';
-import {fill, press, pressInModal, server} from '../../testing/renderApp';
+import {
+  fillField,
+  pressControl,
+  pressInModal,
+  server,
+} from '../../testing/renderApp';
 
 const RESTORED_TITLE = 'Continuing where you stopped';
 
 async function reopenNewEvent() {
-  await press('New event');
+  await pressControl('New event');
   return screen.findByLabelText('Title');
 }
 
 /** Signs in through the screens, with the newly mailed code. */
 async function signIn(email) {
   const usedCodeCount = await countCodes(email);
-  await fill('E-mail', email);
-  await press('Send me a code');
+  await fillField('E-mail', email);
+  await pressControl('Send me a code');
   await waitFor(async () =>
     expect(await countCodes(email)).toBe(usedCodeCount + 1),
   );
-  await fill('6-digit code', await server.readSignInCode(email));
+  await fillField('6-digit code', await server.readSignInCode(email));
 }
 
 async function countCodes(email) {
@@ -35,7 +40,7 @@ async function countCodes(email) {
 
 async function typeUntilSessionExpires() {
   const {organizer} = await openNewEvent();
-  await fill('Title', 'Museum');
+  await fillField('Title', 'Museum');
   await organizer.request('POST', '/auth/sign-out');
   await screen.findByText('Your session has ended');
   return organizer;
@@ -43,8 +48,8 @@ async function typeUntilSessionExpires() {
 
 test('the draft survives a restart', async () => {
   const {restart} = await openNewEvent();
-  await fill('Title', 'Museum');
-  await fill('Classes', '5B');
+  await fillField('Title', 'Museum');
+  await fillField('Classes', '5B');
   await restart();
 
   expect(await reopenNewEvent()).toHaveDisplayValue('Museum');
@@ -54,8 +59,8 @@ test('the draft survives a restart', async () => {
 
 test('the draft survives going back', async () => {
   await openNewEvent();
-  await fill('Title', 'Museum');
-  await press('Back');
+  await fillField('Title', 'Museum');
+  await pressControl('Back');
 
   expect(await screen.findByText(/kept on this phone/)).toBeOnTheScreen();
   expect(await reopenNewEvent()).toHaveDisplayValue('Museum');
@@ -74,7 +79,7 @@ test('a picked photo survives an expired session', async () => {
   await screen.findByText('Your session has ended');
   await signIn(organizer.user.email);
   await reopenNewEvent();
-  await press('Save');
+  await pressControl('Save');
   await waitForDetail();
   const {events} = await server.send('GET', '/events', {
     token: await platform.tokenStore.getToken(),
@@ -85,9 +90,9 @@ test('a picked photo survives an expired session', async () => {
 test('signing out removes a picked photo from the device', async () => {
   const {platform} = await openNewEvent();
   await addPhoto(platform);
-  await press('Back');
-  await press('Settings', 'tab');
-  await press('Sign out');
+  await pressControl('Back');
+  await pressControl('Settings', 'tab');
+  await pressControl('Sign out');
   await pressInModal('Sign out');
   await waitFor(() => expect(platform.files.contents.size).toBe(0));
 });
@@ -100,19 +105,19 @@ test('another account does not get the draft of an expired session', async () =>
 
 test('saving removes the draft', async () => {
   const {organizer} = await openNewEvent();
-  await fill('Title', 'Museum');
+  await fillField('Title', 'Museum');
   await saveEvent(organizer);
-  await press('Back');
+  await pressControl('Back');
   expect(await reopenNewEvent()).toHaveDisplayValue('');
 });
 
 test('discarding restored changes returns to the saved event', async () => {
   const organizer = await server.createOrganizer();
   await openEditor(organizer, await organizer.publishEvent());
-  await fill('Title', 'Museum');
-  await press('Back');
+  await fillField('Title', 'Museum');
+  await pressControl('Back');
   await chooseMenuItem('Edit');
-  await press('Discard changes');
+  await pressControl('Discard changes');
   await pressInModal('Discard');
 
   expect(await screen.findByDisplayValue('Trip to the zoo')).toBeOnTheScreen();
@@ -122,9 +127,9 @@ test('discarding restored changes returns to the saved event', async () => {
 test('Publish on the detail shows unsaved changes instead of publishing them', async () => {
   const organizer = await server.createOrganizer();
   await openEditor(organizer, await organizer.createDraft());
-  await fill('Title', 'Museum');
-  await press('Back');
-  await press('Publish');
+  await fillField('Title', 'Museum');
+  await pressControl('Back');
+  await pressControl('Publish');
 
   expect(await screen.findByText(RESTORED_TITLE)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Publish'})).not.toBeBusy();
@@ -134,8 +139,8 @@ test('a draft older than the event on the server keeps its input and says so', a
   const organizer = await server.createOrganizer();
   const event = await organizer.publishEvent();
   const {restart} = await openEditor(organizer, event);
-  await fill('Title', 'Museum');
-  await press('Back');
+  await fillField('Title', 'Museum');
+  await pressControl('Back');
   await organizer.updateEvent(event, {location: 'Gate 2'});
   await restart();
   await openDetail(event);

@@ -9,8 +9,8 @@ import {
   waitForDetail,
 } from '../../testing/editor';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   renderApp,
   server,
@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 async function openSignedEvent() {
   const event = await organizer.publishEvent();
-  await server.sign(event);
+  await server.signForm(event);
   return {event, ...(await openEditor(organizer, event))};
 }
 
@@ -40,8 +40,8 @@ test('an event with responses warns that earlier signers saw the old terms', asy
 
 test('changing the terms after responses is saved once confirmed', async () => {
   const {event} = await openSignedEvent();
-  await fill('Terms', 'New terms');
-  await press('Save');
+  await fillField('Terms', 'New terms');
+  await pressControl('Save');
   await pressInModal('Save changes');
   await waitForDetail();
 
@@ -53,7 +53,7 @@ test('changing the terms after responses is saved once confirmed', async () => {
 
 test('a change outside the terms needs no confirmation', async () => {
   await openSignedEvent();
-  await fill('Expected participants', '28');
+  await fillField('Expected participants', '28');
   expect(await saveEvent(organizer)).toMatchObject({
     expectedCount: 28,
     termsVersion: 1,
@@ -62,8 +62,8 @@ test('a change outside the terms needs no confirmation', async () => {
 
 test('after a change of place, "Share the change" asks families to sign again', async () => {
   const {platform, event} = await openSignedEvent();
-  await fill('Location', 'Gate 2');
-  await press('Save');
+  await fillField('Location', 'Gate 2');
+  await pressControl('Save');
   await pressInModal('Save changes');
   await screen.findByText('Saved. Tell the families?');
   await pressInModal('Share the change');
@@ -80,8 +80,8 @@ test('"Not now" leads to the detail without sharing', async () => {
     organizer,
     await organizer.publishEvent(),
   );
-  await fill('Location', 'Gate 2');
-  await press('Save');
+  await fillField('Location', 'Gate 2');
+  await pressControl('Save');
   await pressInModal('Not now');
   await waitForDetail();
   expect(platform.share.shareText).not.toHaveBeenCalled();
@@ -89,8 +89,8 @@ test('"Not now" leads to the detail without sharing', async () => {
 
 test('a published event cannot be saved without its location', async () => {
   await openEditor(organizer, await organizer.publishEvent());
-  await fill('Location', ' ');
-  await press('Save');
+  await fillField('Location', ' ');
+  await pressControl('Save');
   expect(await screen.findByText('Say where it takes place')).toBeOnTheScreen();
 });
 
@@ -113,10 +113,10 @@ describe('a duplicate', () => {
   });
 
   test('is saved to its own detail, which leads back to Events', async () => {
-    await fill('Title', 'Second trip');
+    await fillField('Title', 'Second trip');
     await saveEvent(organizer);
     expect(await screen.findByText('Second trip')).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByRole('heading', {name: 'Events'})).toBeVisible();
   });
 });
@@ -136,7 +136,7 @@ test('removing a deadline that has passed lets families answer again', async () 
   await chooseMenuItem('Reopen');
   await pressInModal(/deadline/);
   await screen.findByRole('alert', {name: /This deadline has passed/});
-  await press('Clear Response deadline');
+  await pressControl('Clear Response deadline');
 
   expect((await saveEvent(organizer)).acceptingResponses).toBe(true);
 });

@@ -5,22 +5,22 @@ import {
   openNewEvent,
   saveEvent,
 } from '../../testing/editor';
-import {press, server} from '../../testing/renderApp';
+import {pressControl, server} from '../../testing/renderApp';
 
 test('a denied permission is explained, with a way to Settings', async () => {
   const {platform} = await openNewEvent();
   platform.photos.pickPhoto.mockResolvedValue({status: 'denied'});
-  await press('Camera');
+  await pressControl('Camera');
 
   expect(await screen.findByText(/no access to the camera/)).toBeOnTheScreen();
-  await press('Open Settings');
+  await pressControl('Open Settings');
   expect(platform.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('a device without a camera is told to use the library', async () => {
   const {platform} = await openNewEvent();
   platform.photos.pickPhoto.mockResolvedValue({status: 'unavailable'});
-  await press('Camera');
+  await pressControl('Camera');
   expect(await screen.findByText(/no camera available/)).toBeOnTheScreen();
 });
 
@@ -28,7 +28,7 @@ test('an unreadable image is explained and keeps the earlier photo', async () =>
   const {platform, organizer} = await openNewEvent();
   await addPhoto(platform);
   platform.photos.pickPhoto.mockRejectedValue(new Error('Decoding failed'));
-  await press('Library');
+  await pressControl('Library');
 
   expect(await screen.findByText(/could not be read/)).toBeOnTheScreen();
   expect((await saveEvent(organizer)).inviteImageKey).not.toBeNull();
@@ -39,10 +39,10 @@ test('a photo cleared from the cache is reported and blocks saving', async () =>
   await addPhoto(platform);
   platform.files.contents.clear();
   await restart();
-  await press('New event');
+  await pressControl('New event');
 
   expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('Could not save');
   expect(await organizer.listEvents()).toEqual([]);
 });
@@ -53,7 +53,7 @@ test('saving waits for a photo that is still being prepared', async () => {
   platform.photos.pickPhoto.mockReturnValue(
     new Promise(resolve => (resolvePick = resolve)),
   );
-  await press('Library');
+  await pressControl('Library');
   await screen.findByRole('button', {name: 'Library', busy: true});
   expect(screen.getByRole('button', {name: 'Publish'})).toBeDisabled();
 
@@ -88,7 +88,7 @@ describe('a stored invitation', () => {
   });
 
   test('can be removed', async () => {
-    await press('Remove photo');
+    await pressControl('Remove photo');
     expect((await saveEvent(organizer)).inviteImageKey).toBeNull();
   });
 

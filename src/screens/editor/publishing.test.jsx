@@ -11,8 +11,8 @@ import {
   waitForDetail,
 } from '../../testing/editor';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   renderApp,
   server,
@@ -25,7 +25,7 @@ test('acceptance check 2: publishing a draft opens it and shows its code and lin
   const draft = await organizer.createDraft();
   await renderApp({organizer});
   await openDetail(draft);
-  await press('Publish');
+  await pressControl('Publish');
 
   const code = await screen.findByText(/^[A-HJ-NP-Z2-9]{6}$/);
   const event = await organizer.getEvent(draft);
@@ -39,7 +39,7 @@ test('acceptance check 3: an end before the start is an inline error and is not 
   const {organizer} = await openNewEvent();
   await fillRequiredFields();
   await pickTime('Ends', '08:00');
-  await press('Publish');
+  await pressControl('Publish');
 
   expect(await screen.findByText('Must be after the start')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Publish'})).not.toBeBusy();
@@ -48,7 +48,7 @@ test('acceptance check 3: an end before the start is an inline error and is not 
 
 test('acceptance check 11: offline, the banner appears and Save is disabled', async () => {
   await openNewEvent();
-  await fill('Title', 'Trip to the zoo');
+  await fillField('Title', 'Trip to the zoo');
   await setConnected(false);
 
   expect(screen.getByText('No connection')).toBeOnTheScreen();
@@ -59,14 +59,14 @@ test('acceptance check 11: offline, the banner appears and Save is disabled', as
 test('a new event is published with every field', async () => {
   const {organizer} = await openNewEvent();
   const deadline = parseLocalDate(getFutureDate(20), '18:30');
-  await press('Liability waiver', 'radio');
+  await pressControl('Liability waiver', 'radio');
   await fillRequiredFields();
   await pickTime('Ends', '15:00');
-  await fill('Classes', '4A, 4B, 5A');
-  await press('Add School bus');
-  await fill('Expected participants', '30');
+  await fillField('Classes', '4A, 4B, 5A');
+  await pressControl('Add School bus');
+  await fillField('Expected participants', '30');
   await pickDates('Response deadline', deadline, deadline);
-  await press('Publish');
+  await pressControl('Publish');
   await waitForDetail();
 
   const [event] = await organizer.listEvents();
@@ -89,7 +89,7 @@ test('a new event is published with every field', async () => {
 
 test('Save keeps an incomplete event as a draft', async () => {
   const {organizer} = await openNewEvent();
-  await fill('Title', 'Museum');
+  await fillField('Title', 'Museum');
   expect(await saveEvent(organizer)).toMatchObject({
     status: 'draft',
     title: 'Museum',
@@ -101,7 +101,7 @@ test('Publish on an incomplete draft opens the editor at its missing fields', as
   const draft = await organizer.createDraft({description: '', location: ''});
   await renderApp({organizer});
   await openDetail(draft);
-  await press('Publish');
+  await pressControl('Publish');
 
   expect(await screen.findByText('Say where it takes place')).toBeOnTheScreen();
   expect(
@@ -112,8 +112,8 @@ test('Publish on an incomplete draft opens the editor at its missing fields', as
 test('the first publish asks for the name that families see', async () => {
   const {organizer} = await openNewEvent({displayName: null});
   await fillRequiredFields();
-  await press('Publish');
-  await fill('Name that families see', 'Ms. Helena');
+  await pressControl('Publish');
+  await fillField('Name that families see', 'Ms. Helena');
   await pressInModal('Publish');
   await waitForDetail();
 
@@ -124,25 +124,25 @@ test('the first publish asks for the name that families see', async () => {
 
 test('Back from the detail of a new event leads to Events', async () => {
   const {organizer} = await openNewEvent();
-  await fill('Title', 'Museum');
+  await fillField('Title', 'Museum');
   await saveEvent(organizer);
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByRole('heading', {name: 'Events'})).toBeVisible();
 });
 
 test('Back from the detail of an edited event leads to Events', async () => {
   const organizer = await server.createOrganizer();
   await openEditor(organizer, await organizer.publishEvent());
-  await fill('Title', 'Museum');
+  await fillField('Title', 'Museum');
   await saveEvent(organizer);
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByRole('heading', {name: 'Events'})).toBeVisible();
 });
 
 test('text typed in a list but not yet added is saved', async () => {
   const {organizer} = await openNewEvent();
-  await fill('Classes', '4A,');
-  await fill('Classes', '5B');
+  await fillField('Classes', '4A,');
+  await fillField('Classes', '5B');
   expect((await saveEvent(organizer)).classes).toEqual(['4A', '5B']);
 });
 
@@ -152,7 +152,7 @@ test('an error that only the server finds appears beside its field', async () =>
   await openEditor(organizer, event);
   const deadline = parseLocalDate(getFutureDate(32), '12:00');
   await pickDates('Response deadline', deadline, deadline);
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Could not save')).toBeOnTheScreen();
   expect(

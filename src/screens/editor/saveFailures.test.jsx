@@ -9,8 +9,8 @@ import {
   waitForDetail,
 } from '../../testing/editor';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   server,
   setConnected,
@@ -58,7 +58,7 @@ function recordWriteUrls() {
 }
 
 async function retryUntilDetail() {
-  await press('Retry');
+  await pressControl('Retry');
   await waitForDetail();
 }
 
@@ -67,7 +67,7 @@ test('a retry after a lost reply makes no second event and no second upload', as
   const urls = recordWriteUrls();
   await addPhoto(platform);
   dropNextReply(/^\/events$/);
-  await press('Save');
+  await pressControl('Save');
   await retryUntilDetail();
 
   expect(urls).toEqual(['/media', '/events', '/events']);
@@ -78,13 +78,13 @@ test('a retry after a lost reply makes no second event and no second upload', as
 
 test('a save after a lost reply and a restart makes no second event', async () => {
   const {organizer, restart} = await openNewEvent();
-  await fill('Title', 'Museum');
+  await fillField('Title', 'Museum');
   dropNextReply(/^\/events$/);
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('Could not save');
   await restart();
-  await press('New event');
-  await fill('Title', 'Science museum');
+  await pressControl('New event');
+  await fillField('Title', 'Science museum');
   await saveEvent(organizer);
 
   expect(await organizer.listEvents()).toMatchObject([
@@ -96,7 +96,7 @@ test('a retry after a lost reply to Publish gives one open event', async () => {
   const {organizer} = await openNewEvent();
   await fillRequiredFields();
   dropNextReply(/publish$/);
-  await press('Publish');
+  await pressControl('Publish');
   await retryUntilDetail();
 
   expect(await organizer.listEvents()).toMatchObject([{status: 'open'}]);
@@ -106,7 +106,7 @@ test('a save that fails is not sent again when the connection returns', async ()
   await openNewEvent();
   const urls = recordWriteUrls();
   await server.setFault('refusal');
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('Could not save');
   await setConnected(false);
   await server.setFault('none');
@@ -121,7 +121,7 @@ test('a failed upload blocks saving and says so', async () => {
   const urls = recordWriteUrls();
   await addPhoto(platform);
   await server.setFault('refusal');
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findByText('The photo was not uploaded, so nothing was saved'),
@@ -136,7 +136,7 @@ test('a photo whose upload expired before the next save is uploaded again', asyn
   interceptNextWrite('post', () => {
     throw new Error('The connection dropped before the request');
   });
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('Could not save');
   // The server refuses an unknown key as it does an expired one.
   interceptNextWrite('post', ({data}) => {
@@ -154,7 +154,7 @@ test('an untouched form takes the version that refused its save', async () => {
   interceptNextWrite('put', () =>
     organizer.updateEvent(event, {location: 'Gate 2'}),
   );
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findByText(/This is its newest version/),
@@ -169,11 +169,11 @@ describe('when another device saves just before Save', () => {
     organizer = await server.createOrganizer();
     const event = await organizer.createDraft();
     await openEditor(organizer, event);
-    await fill('Title', 'Museum');
+    await fillField('Title', 'Museum');
     interceptNextWrite('put', () =>
       organizer.updateEvent(event, {title: 'Aquarium', location: 'Gate 2'}),
     );
-    await press('Save');
+    await pressControl('Save');
     await screen.findByText(
       'Changed since you started editing: Title, Location.',
     );

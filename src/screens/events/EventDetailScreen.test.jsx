@@ -4,7 +4,7 @@ import {device} from '../../testing/device';
 import {chooseMenuItem} from '../../testing/editor';
 import {INVITATION_JPEG} from '../../testing/media';
 import {
-  press,
+  pressControl,
   pressInModal,
   renderApp,
   server,
@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 async function openEvent(event) {
   const app = await renderApp({organizer});
-  await press(new RegExp(event.title));
+  await pressControl(new RegExp(event.title));
   await screen.findByText(event.code);
   return app;
 }
@@ -42,7 +42,7 @@ describe('an event with an invitation', () => {
   });
 
   test('acceptance check 9: Share invite shares the image with the title, date, place and link', async () => {
-    await press('Share invite');
+    await pressControl('Share invite');
     const {path, message} = await readSharedItem(platform.share.shareFile);
     expect(platform.files.contents.get(path)).toEqual(INVITATION_JPEG);
     expect(message).toContain('Trip to the zoo');
@@ -52,14 +52,14 @@ describe('an event with an invitation', () => {
   });
 
   test('Share invite also puts the message on the clipboard', async () => {
-    await press('Share invite');
+    await pressControl('Share invite');
     const {message} = await readSharedItem(platform.share.shareFile);
     expect(device.clipboardText).toBe(message);
   });
 
   test('a failed download of the invitation is reported', async () => {
     await server.setFault('refusal');
-    await press('Share invite');
+    await pressControl('Share invite');
     expect(await screen.findByText(/Could not share/)).toBeOnTheScreen();
   });
 });
@@ -67,7 +67,7 @@ describe('an event with an invitation', () => {
 test('Share invite without an invitation shares the message alone', async () => {
   const event = await organizer.publishEvent();
   const {platform} = await openEvent(event);
-  await press('Share invite');
+  await pressControl('Share invite');
   const {message} = await readSharedItem(platform.share.shareText);
   expect(message).toContain(event.publicUrl);
 });
@@ -75,14 +75,14 @@ test('Share invite without an invitation shares the message alone', async () => 
 test('Copy link puts the link on the clipboard', async () => {
   const event = await organizer.publishEvent();
   await openEvent(event);
-  await press('Copy link');
+  await pressControl('Copy link');
   expect(device.clipboardText).toBe(event.publicUrl);
 });
 
 test('a child who answered twice counts once toward the number waiting', async () => {
   const event = await organizer.publishEvent({expectedCount: 30});
   for (const name of 'ABCDEFGHIJKK') {
-    await server.sign(event, {participantName: `Aluno ${name}`});
+    await server.signForm(event, {participantName: `Aluno ${name}`});
   }
   await openEvent(event);
   expect(screen.getByText('12 of 30 answered')).toBeOnTheScreen();
@@ -91,8 +91,8 @@ test('a child who answered twice counts once toward the number waiting', async (
 
 test('answers that disagree are named', async () => {
   const event = await organizer.publishEvent();
-  await server.sign(event);
-  await server.sign(event, {authorized: false});
+  await server.signForm(event);
+  await server.signForm(event, {authorized: false});
   await openEvent(event);
   expect(
     await screen.findByText('João Lima (5B) has answers that disagree.'),
@@ -101,10 +101,10 @@ test('answers that disagree are named', async () => {
 
 test('answers signed for an earlier date lead to sharing the change', async () => {
   const event = await organizer.publishEvent();
-  await server.sign(event);
+  await server.signForm(event);
   await organizer.updateEvent(event, {date: '2099-03-26'});
   const {platform} = await openEvent(event);
-  await press('Share the change');
+  await pressControl('Share the change');
   const {message} = await readSharedItem(platform.share.shareText);
   expect(message).toMatch(/26 March 2099.*please sign again/s);
 });
@@ -154,7 +154,7 @@ test('an event deleted on another device shows "Event not found"', async () => {
 test('the actions that need the server are disabled offline', async () => {
   await openEvent(await organizer.publishEvent());
   await setConnected(false);
-  await press('More actions');
+  await pressControl('More actions');
   for (const name of ['Close responses', 'Duplicate', 'Delete']) {
     expect(await screen.findByRole('button', {name})).toBeDisabled();
   }
@@ -187,7 +187,7 @@ describe('the invitation', () => {
     await findInvitation();
     const downloadFile = jest.spyOn(app.platform.files, 'downloadFile');
     await app.restart();
-    await press(new RegExp(event.title));
+    await pressControl(new RegExp(event.title));
     await findInvitation();
     expect(downloadFile).not.toHaveBeenCalled();
   });

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {getFutureDate} from '../../testing/apiClient';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   renderApp,
   server,
@@ -36,14 +36,14 @@ test('acceptance check 1: a new account shows the empty state and a create butto
 test('See drafts lists the draft of an account without published events', async () => {
   await organizer.createDraft({title: 'Museum'});
   await renderApp({organizer});
-  await press('See drafts');
+  await pressControl('See drafts');
   expect(await screen.findByText('Museum')).toBeOnTheScreen();
 });
 
 test('the list follows the last draft to Upcoming once it is published', async () => {
   const {id} = await organizer.createDraft({title: 'Museum'});
   await renderApp({organizer});
-  await press('Drafts', 'radio');
+  await pressControl('Drafts', 'radio');
   await screen.findByText('Not published');
   await organizer.request('POST', `/events/${id}/publish`);
   expect(await screen.findByText('0 answered')).toBeOnTheScreen();
@@ -51,13 +51,13 @@ test('the list follows the last draft to Upcoming once it is published', async (
 });
 
 test('a card counts the answers against the expected total', async () => {
-  await server.sign(await organizer.publishEvent({expectedCount: 30}));
+  await server.signForm(await organizer.publishEvent({expectedCount: 30}));
   await renderApp({organizer});
   expect(await screen.findByText('1 of 30 answered')).toBeOnTheScreen();
 });
 
 test('a card without an expected total shows the count alone', async () => {
-  await server.sign(await organizer.publishEvent());
+  await server.signForm(await organizer.publishEvent());
   await renderApp({organizer});
   expect(await screen.findByText('1 answered')).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ test.each([
   });
   await organizer.createDraft({title: 'Event in draft'});
   await renderApp({organizer});
-  await press(filter, 'radio');
+  await pressControl(filter, 'radio');
   await screen.findByText(expectedTitle);
   expect(screen.getAllByText(/^Event (of|in) /)).toHaveLength(1);
 });
@@ -89,15 +89,15 @@ test('search finds a title in any filter, ignoring accents', async () => {
   await organizer.createDraft({title: 'Festival de natação'});
   await renderApp({organizer});
   await screen.findByText('Museu Catavento');
-  await fill('Search events', 'NATACAO');
+  await fillField('Search events', 'NATACAO');
   expect(await screen.findByText('Festival de natação')).toBeOnTheScreen();
   expect(screen.queryByText('Museu Catavento')).toBeNull();
 });
 
 test('the deletion dialog says how many signed forms are deleted with the event', async () => {
   const event = await organizer.publishEvent();
-  await server.sign(event);
-  await server.sign(event, {participantName: 'Ana Souza'});
+  await server.signForm(event);
+  await server.signForm(event, {participantName: 'Ana Souza'});
   await renderApp({organizer});
   await requestDeletion(event.title);
   expect(await screen.findByText(/its 2 signed forms/)).toBeOnTheScreen();
@@ -105,15 +105,15 @@ test('the deletion dialog says how many signed forms are deleted with the event'
 
 test('acceptance check 10: a deleted event leaves the list and its code is not found', async () => {
   const event = await organizer.publishEvent();
-  await server.sign(event);
+  await server.signForm(event);
   await renderApp({organizer});
   await requestDeletion(event.title);
   await pressInModal('Delete');
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
 
-  await press('Sign', 'tab');
-  await fill('Code or link', event.code);
-  await press('Open');
+  await pressControl('Sign', 'tab');
+  await fillField('Code or link', event.code);
+  await pressControl('Open');
 
   expect(await screen.findByText('Event not found')).toBeOnTheScreen();
 });
@@ -133,7 +133,7 @@ test('Retry loads the list after a failure', async () => {
   await renderApp({organizer});
   await screen.findByText('Could not load');
   await server.setFault('none');
-  await press('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText('Trip to the zoo')).toBeOnTheScreen();
 });
 
@@ -153,7 +153,7 @@ test('a new response raises the count without a refresh', async () => {
   const event = await organizer.publishEvent({expectedCount: 30});
   await renderApp({organizer});
   await screen.findByText('0 of 30 answered');
-  await server.sign(event);
+  await server.signForm(event);
   expect(await screen.findByText('1 of 30 answered')).toBeOnTheScreen();
 });
 
@@ -176,13 +176,13 @@ test('a card opens after the swiped card in its position has left the list', asy
   await organizer.createDraft({title: 'Event in draft'});
   await renderApp({organizer});
   fireEvent(await screen.findByText('Swiped event'), 'swipeableOpenStartDrag');
-  await press('Drafts', 'radio');
-  await press(/Event in draft/);
+  await pressControl('Drafts', 'radio');
+  await pressControl(/Event in draft/);
   expect(await screen.findByRole('heading', {name: 'Event'})).toBeOnTheScreen();
 });
 
 test('a waiver’s card counts acceptances', async () => {
-  await server.sign(await organizer.publishEvent({kind: 'waiver'}));
+  await server.signForm(await organizer.publishEvent({kind: 'waiver'}));
   await renderApp({organizer});
   expect(await screen.findByText('1 accepted')).toBeOnTheScreen();
 });

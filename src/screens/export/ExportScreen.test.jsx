@@ -2,8 +2,8 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {device} from '../../testing/device';
 import {buildQuestion} from '../../testing/documentData';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   renderApp,
   server,
   setConnected,
@@ -22,8 +22,8 @@ beforeEach(async () => {
 });
 
 async function navigateToExport() {
-  await press(new RegExp(event.title));
-  await press('Export');
+  await pressControl(new RegExp(event.title));
+  await pressControl('Export');
   await screen.findByRole('radio', {name: /Bus list/});
 }
 
@@ -34,7 +34,7 @@ async function openExport() {
 
 /** Presses `buttonName` and returns the HTML of the PDF in the preview. */
 async function previewPdf(buttonName = 'Preview PDF') {
-  await press(buttonName);
+  await pressControl(buttonName);
   const viewer = await screen.findByTestId('pdf-viewer');
   fireEvent(viewer, 'load', 1);
   return platform.files.contents.get(viewer.props.path);
@@ -65,22 +65,22 @@ describe('without responses', () => {
   });
 
   test('exports the blank form', async () => {
-    await press(/Blank form/, 'radio');
+    await pressControl(/Blank form/, 'radio');
     expect(await previewPdf()).toContain(event.code);
   });
 });
 
 test('a list is not offered when everyone declined', async () => {
-  await server.sign(event, {authorized: false});
+  await server.signForm(event, {authorized: false});
   await openExport();
-  await press(/Bus list/, 'radio');
+  await pressControl(/Bus list/, 'radio');
   expect(screen.getByText('No one to list yet')).toBeOnTheScreen();
   expect(getPreviewButton()).toBeDisabled();
 });
 
 test('a conflict is shown before generating, with a way to resolve it', async () => {
-  await server.sign(event);
-  await server.sign(event, {authorized: false});
+  await server.signForm(event);
+  await server.signForm(event, {authorized: false});
   await openExport();
   expect(
     await screen.findByRole('button', {name: 'Choose which one holds'}),
@@ -88,13 +88,13 @@ test('a conflict is shown before generating, with a way to resolve it', async ()
 });
 
 test('the spreadsheet is shared in the app’s language with its byte-order mark', async () => {
-  await server.sign(event);
+  await server.signForm(event);
   device.language = 'pt-BR';
   ({platform} = await renderApp({organizer}));
-  await press(new RegExp(event.title));
-  await press('Exportar');
-  await press(/Planilha/, 'radio');
-  await press('Compartilhar planilha');
+  await pressControl(new RegExp(event.title));
+  await pressControl('Exportar');
+  await pressControl(/Planilha/, 'radio');
+  await pressControl('Compartilhar planilha');
   await waitFor(() => expect(platform.share.shareFile).toHaveBeenCalled());
   const [{path, mimeType}] = platform.share.shareFile.mock.calls[0];
   expect(mimeType).toBe('text/csv');
@@ -107,18 +107,23 @@ describe('with responses in two classes', () => {
   let brunoResponse;
 
   beforeEach(async () => {
-    await server.sign(event, {
+    await server.signForm(event, {
       participantName: 'Carla Dias',
       answers: {[ALLERGY_QUESTION.id]: 'Peanuts'},
     });
-    brunoResponse = await server.sign(event, {participantName: 'Bruno Melo'});
-    await server.sign(event, {participantName: 'Ana Souza', className: '4A'});
+    brunoResponse = await server.signForm(event, {
+      participantName: 'Bruno Melo',
+    });
+    await server.signForm(event, {
+      participantName: 'Ana Souza',
+      className: '4A',
+    });
     await openExport();
   });
 
   test('the preview shares the PDF under a readable name', async () => {
     await previewPdf();
-    await press('Share or print');
+    await pressControl('Share or print');
     await waitFor(() =>
       expect(platform.share.shareFile).toHaveBeenCalledWith(
         expect.objectContaining({
@@ -137,29 +142,29 @@ describe('with responses in two classes', () => {
   });
 
   test('the class filter restricts the document', async () => {
-    await press('5B', 'checkbox');
+    await pressControl('5B', 'checkbox');
     expect(listNames(await previewPdf())).toEqual(['Bruno Melo', 'Carla Dias']);
   });
 
   test('the heading is printed', async () => {
-    await fill('Heading (optional)', 'Bus 7');
+    await fillField('Heading (optional)', 'Bus 7');
     expect(await previewPdf()).toContain('Bus 7');
   });
 
   test('a list has no extra column by default', async () => {
-    await press(/Bus list/, 'radio');
+    await pressControl(/Bus list/, 'radio');
     expect(await previewPdf()).not.toContain('Peanuts');
   });
 
   test('a chosen question becomes a column', async () => {
-    await press(/Bus list/, 'radio');
-    await press('Any allergies?', 'checkbox');
+    await pressControl(/Bus list/, 'radio');
+    await pressControl('Any allergies?', 'checkbox');
     expect(await previewPdf()).toContain('Peanuts');
   });
 
   test('a refused request is shown, and Retry exports', async () => {
     await server.setFault('refusal');
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     await screen.findByText('Could not export');
     await server.setFault('none');
     expect(listNames(await previewPdf('Retry'))).toHaveLength(3);
@@ -167,7 +172,7 @@ describe('with responses in two classes', () => {
 
   test('a failed conversion is explained', async () => {
     failNextConversion('failed');
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     expect(
       await screen.findByText(/The PDF could not be made/),
     ).toBeOnTheScreen();
@@ -175,11 +180,11 @@ describe('with responses in two classes', () => {
 
   test('a second tap does not restart the running export', async () => {
     platform.pdf.createPdf.mockReturnValueOnce(new Promise(() => {}));
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     const progress = await screen.findByRole('progressbar', {
       name: 'Making the PDF…',
     });
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     expect(progress).toHaveTextContent('Making the PDF…');
   });
 
@@ -188,9 +193,9 @@ describe('with responses in two classes', () => {
     platform.pdf.createPdf.mockReturnValueOnce(
       new Promise(resolve => (finishConversion = resolve)),
     );
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     await screen.findByRole('progressbar', {name: 'Making the PDF…'});
-    await press('Cancel');
+    await pressControl('Cancel');
     platform.files.contents.set('account/pdf/late.pdf', 'content');
     await act(async () =>
       finishConversion({path: 'account/pdf/late.pdf', pageCount: 1}),
@@ -204,11 +209,11 @@ describe('with responses in two classes', () => {
 
   test('after a timeout, parts cover each form once although a response arrives between them', async () => {
     failNextConversion('timeout');
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     const parts = [listNames(await previewPdf('Preview part 1'))];
-    await server.sign(event, {participantName: 'Abel Reis'});
+    await server.signForm(event, {participantName: 'Abel Reis'});
     for (const partNumber of [2, 3]) {
-      await press('Back');
+      await pressControl('Back');
       parts.push(listNames(await previewPdf(`Preview part ${partNumber}`)));
     }
     expect(parts).toEqual([
@@ -221,8 +226,8 @@ describe('with responses in two classes', () => {
   test('a part that times out is split again', async () => {
     failNextConversion('timeout');
     failNextConversion('timeout');
-    await press('Preview PDF');
-    await press('Preview part 1');
+    await pressControl('Preview PDF');
+    await pressControl('Preview part 1');
     await screen.findByRole('radio', {name: /Part 3 of 3/});
     expect(listNames(await previewPdf('Preview part 1'))).toEqual([
       'Ana Souza',
@@ -235,16 +240,16 @@ describe('with responses in two classes', () => {
   });
 
   test('Back waits until the viewer has loaded', async () => {
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     const viewer = await screen.findByTestId('pdf-viewer');
-    await press('Back');
+    await pressControl('Back');
     expect(viewer).toBeOnTheScreen();
     fireEvent(viewer, 'load', 3);
     await waitFor(() => expect(screen.queryByTestId('pdf-viewer')).toBeNull());
   });
 
   test('a PDF that the viewer cannot open is explained', async () => {
-    await press('Preview PDF');
+    await pressControl('Preview PDF');
     fireEvent(
       await screen.findByTestId('pdf-viewer'),
       'error',
@@ -258,20 +263,20 @@ describe('with responses in two classes', () => {
 
     beforeEach(async () => {
       html = await previewPdf();
-      await press('Back');
+      await pressControl('Back');
     });
 
     test('opens offline after a restart', async () => {
       await restart();
       await screen.findByRole('button', {name: new RegExp(event.title)});
       await setConnected(false);
-      await press(new RegExp(event.title));
-      await press('Export');
+      await pressControl(new RegExp(event.title));
+      await pressControl('Export');
       expect(await previewPdf(/Signed forms/)).toBe(html);
     });
 
     test('replaces the file before it', async () => {
-      await press('4A', 'checkbox');
+      await pressControl('4A', 'checkbox');
       const newHtml = await previewPdf();
       expect([...platform.files.contents.values()]).toEqual([newHtml]);
     });

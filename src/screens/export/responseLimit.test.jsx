@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {prepareDocument} from '../../services/documentService';
 import {buildContext, listStudentNames} from '../../testing/documentData';
-import {press, renderApp, server} from '../../testing/renderApp';
+import {pressControl, renderApp, server} from '../../testing/renderApp';
 import {splitIntoChunks} from '../../utils/chunks';
 
 const RESPONSE_COUNT = 501;
@@ -22,8 +22,8 @@ async function openExport(classes) {
     );
   }
   await renderApp({organizer});
-  await press(new RegExp(event.title));
-  await press('Export');
+  await pressControl(new RegExp(event.title));
+  await pressControl('Export');
   await screen.findByText('A PDF holds up to 500 responses');
   return event;
 }
@@ -31,7 +31,7 @@ async function openExport(classes) {
 test('above 500 responses, signed forms require a class filter', async () => {
   await openExport(['4A', '5B']);
   expect(screen.getByRole('button', {name: 'Preview PDF'})).toBeDisabled();
-  await press('4A', 'checkbox');
+  await pressControl('4A', 'checkbox');
   expect(screen.getByRole('button', {name: 'Preview PDF'})).toBeEnabled();
 });
 

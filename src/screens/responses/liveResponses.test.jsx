@@ -14,7 +14,7 @@ afterEach(() => jest.restoreAllMocks());
 /** A response that arrives live proves that the socket is open. */
 async function waitUntilLive(event) {
   await screen.findByText('Updated just now');
-  await server.sign(event, {participantName: 'Bia Reis'});
+  await server.signForm(event, {participantName: 'Bia Reis'});
   await screen.findByText('Bia Reis · 5B');
 }
 
@@ -23,7 +23,7 @@ test('a new response appears without a refetch of the list', async () => {
   await openResponses({organizer, event});
   await waitUntilLive(event);
   const request = jest.spyOn(api, 'request');
-  await server.sign(event, {participantName: 'Ana Souza'});
+  await server.signForm(event, {participantName: 'Ana Souza'});
   await expectNames(['Ana Souza · 5B', 'Bia Reis · 5B', 'João Lima · 5B']);
   expect(screen.getByText('3 answered')).toBeOnTheScreen();
   const urls = request.mock.calls.map(([config]) => config.url);
@@ -41,7 +41,7 @@ test('a live update in a list of 500 renders the new row and no other', async ()
   // Each render of a row formats its name once.
   const formatParticipant = jest.spyOn(formatting, 'formatParticipant');
   const request = jest.spyOn(api, 'request');
-  await server.sign(scenario.event, {participantName: 'Ana Souza'});
+  await server.signForm(scenario.event, {participantName: 'Ana Souza'});
   await screen.findByText('501 answered');
   await screen.findByText('Ana Souza · 5B');
   await act(() =>
@@ -56,7 +56,7 @@ test('a live duplicate flags the earlier response too', async () => {
   const {organizer, event} = await arrangeEvent({responses: [{}]});
   await openResponses({organizer, event});
   await screen.findByText('João Lima · 5B');
-  await server.sign(event, {guardianName: 'Rui Lima'});
+  await server.signForm(event, {guardianName: 'Rui Lima'});
   await waitFor(() =>
     expect(screen.getAllByText('Possible duplicate')).toHaveLength(2),
   );
@@ -65,7 +65,7 @@ test('a live duplicate flags the earlier response too', async () => {
 test('a notification tap opens that event’s responses', async () => {
   const {organizer, event} = await arrangeEvent({responses: [{}]});
   const otherEvent = await organizer.publishEvent({title: 'Museum'});
-  await server.sign(otherEvent, {participantName: 'Ana Souza'});
+  await server.signForm(otherEvent, {participantName: 'Ana Souza'});
   const {platform} = await renderApp({organizer});
   await screen.findByText('Museum');
   act(() => platform.pushService.tapNotification({eventId: event.id}));

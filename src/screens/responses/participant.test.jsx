@@ -1,5 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {fill, press, pressInModal, server} from '../../testing/renderApp';
+import {
+  fillField,
+  pressControl,
+  pressInModal,
+  server,
+} from '../../testing/renderApp';
 import {
   arrangeEvent,
   expectNames,
@@ -15,7 +20,7 @@ const DISAGREEMENT = [MOTHER, {...FATHER, authorized: false}];
 async function openConflict(responses) {
   const scenario = await arrangeEvent({responses});
   await openEvent(scenario);
-  await press('Choose which one holds');
+  await pressControl('Choose which one holds');
   await screen.findByRole('heading', {name: '2 responses'});
   return scenario;
 }
@@ -28,8 +33,8 @@ async function selectOldestResponse() {
 
 async function openParticipant(scenario, name) {
   await openResponses(scenario);
-  await press(name);
-  await press(/Compare, merge or split/);
+  await pressControl(name);
+  await pressControl(/Compare, merge or split/);
 }
 
 test('selecting a response resolves an authorization and a decline', async () => {
@@ -55,14 +60,14 @@ test('selecting a response resolves different transport', async () => {
 test('Undo brings the conflict back', async () => {
   await openConflict(DISAGREEMENT);
   await selectOldestResponse();
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByText('Answers disagree')).toBeOnTheScreen();
 });
 
 test('a new response ends the selection', async () => {
   const {event} = await openConflict(DISAGREEMENT);
   await selectOldestResponse();
-  await server.sign(event, {...MOTHER, authorized: false});
+  await server.signForm(event, {...MOTHER, authorized: false});
   expect(await screen.findByText('Answers disagree')).toBeOnTheScreen();
 });
 
@@ -87,8 +92,8 @@ test('a similar declined name can be merged, which makes a conflict', async () =
     {participantName: 'Ana Clara de Souza', authorized: false},
   ];
   await openEvent(await arrangeEvent({responses}));
-  await press('Check if it is the same child');
-  await press('Yes, merge them');
+  await pressControl('Check if it is the same child');
+  await pressControl('Yes, merge them');
   await pressInModal('Merge');
   expect(await screen.findByText('Answers disagree')).toBeOnTheScreen();
 });
@@ -98,9 +103,9 @@ test('a participant found in the picker can be merged', async () => {
     participantName,
   }));
   await openParticipant(await arrangeEvent({responses}), /João Lima · 5B/);
-  await press(/Merge with another participant/);
-  await fill('Name or class', 'joca');
-  await press(/Joca/);
+  await pressControl(/Merge with another participant/);
+  await fillField('Name or class', 'joca');
+  await pressControl(/Joca/);
   await pressInModal('Merge');
   expect(await screen.findByText(/Written as Joca · 5B/)).toBeOnTheScreen();
 });
@@ -109,7 +114,7 @@ test('the picker lists the others in Portuguese order', async () => {
   const names = ['Zeca', 'Érica', 'ana', 'Álvaro', 'Bruno', 'João Lima'];
   const responses = names.map(participantName => ({participantName}));
   await openParticipant(await arrangeEvent({responses}), /João Lima · 5B/);
-  await press(/Merge with another participant/);
+  await pressControl(/Merge with another participant/);
   await expectNames(
     ['Álvaro', 'ana', 'Bruno', 'Érica', 'Zeca'].map(name => `${name} · 5B`),
   );

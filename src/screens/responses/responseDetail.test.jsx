@@ -1,10 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {getFutureDate} from '../../testing/apiClient';
+import {buildQuestion} from '../../testing/documentData';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   server,
   setConnected,
@@ -17,20 +17,16 @@ import {
 
 async function openResponse(scenario) {
   const app = await openResponses(scenario);
-  await press(/João Lima · 5B/);
+  await pressControl(/João Lima · 5B/);
   await screen.findByRole('heading', {name: 'Guardian'});
   return app;
 }
 
-function buildQuestion(label, type) {
-  return {id: randomUUID(), label, type, options: [], required: false};
-}
-
 test('the detail shows every answer and the signature', async () => {
   const questions = [
-    buildQuestion('Allergies?', 'text'),
-    buildQuestion('Photos?', 'yesno'),
-    buildQuestion('Medication?', 'text'),
+    buildQuestion('Allergies?'),
+    buildQuestion('Photos?', {type: 'yesno'}),
+    buildQuestion('Medication?'),
   ];
   const answers = {[questions[0].id]: '<b>Nuts', [questions[1].id]: 'no'};
   await openResponse(
@@ -60,7 +56,7 @@ test.each([
 ])('%s opens %s', async (label, expectedUrl) => {
   Linking.openURL.mockResolvedValue();
   await openResponse(await arrangeEvent({responses: [{}]}));
-  await press(label);
+  await pressControl(label);
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
@@ -68,7 +64,7 @@ test('a paper answer is marked in the list and in the detail', async () => {
   const scenario = await arrangeEvent();
   await recordPaperAnswer(scenario);
   await openResponses(scenario);
-  await press(/Paper, recorded by you/);
+  await pressControl(/Paper, recorded by you/);
   expect(await screen.findByText(/Recorded by the organizer/)).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Call'})).toBeNull();
 });
@@ -76,7 +72,7 @@ test('a paper answer is marked in the list and in the detail', async () => {
 test('Export PDF prints this response alone', async () => {
   const responses = [{}, {participantName: 'Ana Souza'}];
   const {platform} = await openResponse(await arrangeEvent({responses}));
-  await press('Export PDF');
+  await pressControl('Export PDF');
   await screen.findByTestId('pdf-viewer');
   const [{html}] = platform.pdf.createPdf.mock.lastCall;
   expect(html).toContain('João Lima');
@@ -85,12 +81,12 @@ test('Export PDF prints this response alone', async () => {
 
 test('Void stores the reason and takes the response out of the count', async () => {
   await openResponse(await arrangeEvent({responses: [{}]}));
-  await press(/Void this response/);
-  await fill('Reason', 'Signed by an uncle');
+  await pressControl(/Void this response/);
+  await fillField('Reason', 'Signed by an uncle');
   await pressInModal('Void');
   await screen.findByText('Reason: Signed by an uncle');
   await screen.findByText('Response voided');
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByText('0 answered')).toBeOnTheScreen();
 });
 
@@ -99,15 +95,15 @@ test.each([
   ['an overlong', 'x'.repeat(501), 'Use at most 500 characters'],
 ])('%s reason is refused beside the field', async (_, reason, message) => {
   await openResponse(await arrangeEvent({responses: [{}]}));
-  await press(/Void this response/);
-  await fill('Reason', reason);
+  await pressControl(/Void this response/);
+  await fillField('Reason', reason);
   await pressInModal('Void');
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('a failed Void keeps the reason', async () => {
   await openResponse(await arrangeEvent({responses: [{}]}));
-  await press(/Void this response/);
+  await pressControl(/Void this response/);
   await pressInModal('Sent twice', 'radio');
   await server.setFault('refusal');
   await pressInModal('Void');
@@ -127,7 +123,7 @@ test('a void response can be erased', async () => {
     reason: 'Guardian’s request',
   });
   await openResponse({organizer, event});
-  await press(/Erase this response/);
+  await pressControl(/Erase this response/);
   await pressInModal('Erase');
   await screen.findByText('No responses yet — share the link');
   expect(await organizer.listResponses(event)).toEqual([]);
@@ -135,17 +131,17 @@ test('a void response can be erased', async () => {
 
 test('erasing removes the exported PDF from the device', async () => {
   const {platform} = await openResponse(await arrangeEvent({responses: [{}]}));
-  await press('Export PDF');
+  await pressControl('Export PDF');
   const viewer = await screen.findByTestId('pdf-viewer');
   const {path} = viewer.props;
   fireEvent(viewer, 'load', 1);
   expect(await platform.files.fileExists(path)).toBe(true);
-  await press('Back');
-  await press(/Void this response/);
+  await pressControl('Back');
+  await pressControl(/Void this response/);
   await pressInModal('Guardian’s request', 'radio');
   await pressInModal('Void');
   await screen.findByText('Response voided');
-  await press(/Erase this response/);
+  await pressControl(/Erase this response/);
   await pressInModal('Erase');
   await screen.findByText('Response erased');
   expect(await platform.files.fileExists(path)).toBe(false);

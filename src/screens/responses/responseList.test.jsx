@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   server,
   setConnected,
@@ -26,18 +26,18 @@ const DAVI = {participantName: 'Davi Melo', className: '4A', authorized: false};
 test('acceptance check 7: "joao" and "5b" each show only João’s row', async () => {
   await openResponses(await arrangeEvent({responses: [JOAO, ANA]}));
   await expectNames(['Ana Souza · 4A', 'João Lima · 5B']);
-  await fill(SEARCH, 'joao');
+  await fillField(SEARCH, 'joao');
   await expectNames(['João Lima · 5B']);
-  await fill(SEARCH, '');
+  await fillField(SEARCH, '');
   await expectNames(['Ana Souza · 4A', 'João Lima · 5B']);
-  await fill(SEARCH, '5b');
+  await fillField(SEARCH, '5b');
   await expectNames(['João Lima · 5B']);
 });
 
 test('a search without a match offers to show everyone', async () => {
   await openResponses(await arrangeEvent({responses: [JOAO]}));
-  await fill(SEARCH, 'jo%o');
-  await press('Show everyone');
+  await fillField(SEARCH, 'jo%o');
+  await pressControl('Show everyone');
   await expectNames(['João Lima · 5B']);
 });
 
@@ -47,7 +47,7 @@ test.each([
   ['Class', '4A', ['Davi Melo · 4A', 'Ana Souza · 4A']],
 ])('the %s filter keeps "%s"', async (filter, option, expectedNames) => {
   await openResponses(await arrangeEvent({responses: [JOAO, ANA, DAVI]}));
-  await press(filter);
+  await pressControl(filter);
   await pressInModal(option, 'radio');
   await expectNames(expectedNames);
 });
@@ -80,7 +80,7 @@ test('the empty state shares the link', async () => {
   const {organizer, event} = await arrangeEvent();
   const {platform} = await openResponses({organizer, event});
   await screen.findByText('No responses yet — share the link');
-  await press('Share link');
+  await pressControl('Share link');
   await screen.findByRole('button', {name: 'Share link', busy: false});
   const [{message}] = platform.share.shareText.mock.lastCall;
   expect(message).toContain(event.publicUrl);
@@ -89,10 +89,10 @@ test('the empty state shares the link', async () => {
 test('a failed load recovers with Retry', async () => {
   await openEvent(await arrangeEvent({responses: [JOAO]}));
   await server.setFault('refusal');
-  await press('Responses');
+  await pressControl('Responses');
   await screen.findByText('Could not load');
   await server.setFault('none');
-  await press('Retry');
+  await pressControl('Retry');
   await expectNames(['João Lima · 5B']);
   expect(screen.queryByText('Could not refresh')).toBeNull();
 });
@@ -101,7 +101,7 @@ test('the list stays searchable offline', async () => {
   await openResponses(await arrangeEvent({responses: [JOAO, ANA]}));
   await screen.findByText('João Lima · 5B');
   await setConnected(false);
-  await fill(SEARCH, 'paulo');
+  await fillField(SEARCH, 'paulo');
   await expectNames(['Ana Souza · 4A']);
   expect(screen.getByText('No connection')).toBeOnTheScreen();
 });

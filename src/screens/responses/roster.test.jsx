@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 import * as liveConnection from '../../services/liveConnection';
 import {device} from '../../testing/device';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   server,
   setConnected,
@@ -25,22 +25,22 @@ async function listEntries({organizer, event}) {
 
 async function openImport(scenario) {
   await openEvent(scenario);
-  await press('Add the class list to see who is missing');
+  await pressControl('Add the class list to see who is missing');
 }
 
 async function openRoster(scenario) {
   await openResponses(scenario);
-  await press('More actions');
+  await pressControl('More actions');
   await pressInModal(/Class list/);
 }
 
 async function previewText(text) {
-  await fill(NAMES_LABEL, text);
-  await press('Continue');
+  await fillField(NAMES_LABEL, text);
+  await pressControl('Continue');
 }
 
 async function saveList() {
-  await press('Save list');
+  await pressControl('Save list');
   await screen.findByText('Class list saved');
 }
 
@@ -49,9 +49,9 @@ test('a pasted spreadsheet is previewed before it is stored', async () => {
   await openImport(scenario);
   device.clipboardText =
     'Nº\tNome\tTurma\n1\tAna Souza\t4º A\n\n2\tJoão Lima\t5b';
-  await press('Paste');
+  await pressControl('Paste');
   await screen.findByDisplayValue(/Ana Souza/);
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByText('2 names found');
   expect(await screen.findByText('Line 1: a heading')).toBeOnTheScreen();
   expect(await listEntries(scenario)).toEqual([]);
@@ -68,7 +68,7 @@ test('names without a class can be given one', async () => {
   const scenario = await arrangeEvent();
   await openImport(scenario);
   await previewText('João Lima\nDavi Melo');
-  await press('Choose class');
+  await pressControl('Choose class');
   await pressInModal('5B', 'radio');
   await saveList();
   expect(await listEntries(scenario)).toMatchObject([DAVI, JOAO]);
@@ -88,9 +88,9 @@ test.each([
 ])('"%s" repeats no name', async (mode, expectedEntries) => {
   const scenario = await arrangeEvent({roster: [ANA, JOAO]});
   await openRoster(scenario);
-  await press('Add names');
+  await pressControl('Add names');
   await previewText('João Lima, 5B\nDavi Melo, 5B');
-  await press(mode, 'radio');
+  await pressControl(mode, 'radio');
   await saveList();
   expect(await listEntries(scenario)).toMatchObject(expectedEntries);
 });
@@ -105,10 +105,10 @@ test('another event’s list can be taken, with its class changed', async () => 
     entries: [{...JOAO, className: '4B'}],
   });
   await openImport(scenario);
-  await press('Use another event’s list');
+  await pressControl('Use another event’s list');
   await pressInModal(/Museum/);
   await screen.findByText(/This event has no class “4B”/);
-  await press('Choose class');
+  await pressControl('Choose class');
   await pressInModal('5B', 'radio');
   await saveList();
   expect(await listEntries(scenario)).toMatchObject([JOAO]);
@@ -129,7 +129,7 @@ test('adding to a full roster is refused before saving', async () => {
     participantName: `Aluno ${index}`,
   }));
   await openRoster(await arrangeEvent({roster}));
-  await press('Add names');
+  await pressControl('Add names');
   await previewText('João Lima');
   await screen.findByText(/up to 2,000 names/);
   expect(screen.getByRole('button', {name: 'Save list'})).toBeDisabled();
@@ -139,7 +139,7 @@ test('Back from the preview keeps the text', async () => {
   await openImport(await arrangeEvent());
   await previewText('João Lima');
   await screen.findByText('1 name found');
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByLabelText(NAMES_LABEL)).toHaveDisplayValue(
     'João Lima',
   );
@@ -147,8 +147,8 @@ test('Back from the preview keeps the text', async () => {
 
 test('leaving with typed names asks first', async () => {
   await openImport(await arrangeEvent());
-  await fill(NAMES_LABEL, 'João Lima');
-  await press('Back');
+  await fillField(NAMES_LABEL, 'João Lima');
+  await pressControl('Back');
   await pressInModal('Discard');
   expect(await screen.findByText('Event code')).toBeOnTheScreen();
 });
@@ -158,14 +158,14 @@ test('a failed save keeps the preview', async () => {
   await previewText('João Lima');
   await screen.findByRole('button', {name: 'Save list'});
   await server.setFault('refusal');
-  await press('Save list');
+  await pressControl('Save list');
   await screen.findByText(/The service is unavailable/);
   expect(screen.getByText('João Lima')).toBeOnTheScreen();
 });
 
 test('Continue is disabled offline', async () => {
   await openImport(await arrangeEvent());
-  await fill(NAMES_LABEL, 'João Lima');
+  await fillField(NAMES_LABEL, 'João Lima');
   await setConnected(false);
   expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
 });
@@ -173,7 +173,7 @@ test('Continue is disabled offline', async () => {
 test('a name can be removed', async () => {
   const scenario = await arrangeEvent({roster: [ANA, JOAO]});
   await openRoster(scenario);
-  await press('Remove Ana Souza');
+  await pressControl('Remove Ana Souza');
   await pressInModal('Remove');
   await screen.findByText(/^1 name\./);
   expect(await listEntries(scenario)).toMatchObject([JOAO]);
@@ -196,7 +196,7 @@ describe('when another device has edited the list', () => {
   async function openPreview(roster, text) {
     const scenario = await arrangeEvent({roster});
     await openRoster(scenario);
-    await press('Add names');
+    await pressControl('Add names');
     await previewText(text);
     await screen.findByRole('radio', {name: 'Add to list'});
     return scenario;
@@ -219,7 +219,7 @@ describe('when another device has edited the list', () => {
   test('removing a name keeps the names added there', async () => {
     const scenario = await arrangeEvent({roster: [ANA]});
     await openRoster(scenario);
-    await press('Remove Ana Souza');
+    await pressControl('Remove Ana Souza');
     await replaceEntries(scenario, [ANA, DAVI]);
     await pressInModal('Remove');
     await screen.findByText('Davi Melo');
@@ -230,7 +230,7 @@ describe('when another device has edited the list', () => {
 test('the whole list can be removed', async () => {
   await openRoster(await arrangeEvent({roster: [ANA, JOAO]}));
   await screen.findByText(/^2 names\./);
-  await press('More actions');
+  await pressControl('More actions');
   await pressInModal('Remove the whole list');
   await pressInModal('Remove');
   expect(await screen.findByText('No class list')).toBeOnTheScreen();

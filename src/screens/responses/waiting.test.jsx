@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {getFutureDate} from '../../testing/apiClient';
-import {fill, press, server} from '../../testing/renderApp';
+import {fillField, pressControl, server} from '../../testing/renderApp';
 import {
   arrangeEvent,
   expectNames,
@@ -18,7 +18,7 @@ const HEADINGS_AND_NAMES =
 
 async function openWaiting(scenario) {
   const app = await openResponses(scenario);
-  await press(/Waiting/, 'tab');
+  await pressControl(/Waiting/, 'tab');
   return app;
 }
 
@@ -37,7 +37,7 @@ test('Event detail names who has not answered', async () => {
 
 test('See all lists who has not answered by class', async () => {
   await openEvent(await arrangeEvent({roster: ROSTER, responses: [JOAO]}));
-  await press('See all');
+  await pressControl('See all');
   await expectNames(
     ['4A (1)', 'Ana Clara de Souza', '5B (1)', 'Davi Melo'],
     HEADINGS_AND_NAMES,
@@ -46,7 +46,7 @@ test('See all lists who has not answered by class', async () => {
 
 test('the search narrows the waiting list', async () => {
   await openWaiting(await arrangeEvent({roster: ROSTER}));
-  await fill('Name or class', 'joao');
+  await fillField('Name or class', 'joao');
   await expectNames(['5B (1)', 'João Lima'], HEADINGS_AND_NAMES);
 });
 
@@ -54,7 +54,7 @@ test('the last response empties the waiting list live', async () => {
   const scenario = await arrangeEvent({roster: [JOAO]});
   await openWaiting(scenario);
   await screen.findByText('João Lima');
-  await server.sign(scenario.event, JOAO);
+  await server.signForm(scenario.event, JOAO);
   expect(await screen.findByText('No one is missing')).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ test('Remind shares the deadline and the link, and names no child', async () => 
   const details = {deadline: `${getFutureDate(10)}T15:00:00Z`};
   const scenario = await arrangeEvent({details, roster: ROSTER});
   const {platform} = await openWaiting(scenario);
-  await press('Remind');
+  await pressControl('Remind');
   await waitFor(() => expect(platform.share.shareText).toHaveBeenCalled());
   const [{message}] = platform.share.shareText.mock.lastCall;
   expect(message).toContain('Sign by');
@@ -72,7 +72,7 @@ test('Remind shares the deadline and the link, and names no child', async () => 
 
 test('the pencil opens a paper answer for that child', async () => {
   await openWaiting(await arrangeEvent({roster: ROSTER}));
-  await press('Record a paper answer for Davi Melo');
+  await pressControl('Record a paper answer for Davi Melo');
   expect(await screen.findByDisplayValue('Davi Melo')).toBeOnTheScreen();
 });
 
@@ -89,7 +89,7 @@ test('after the date moves, earlier signers are marked and listed', async () => 
   await organizer.updateEvent(event, {date: getFutureDate(37)});
   await openResponses({organizer, event});
   expect(await screen.findAllByText('Before the change')).toHaveLength(2);
-  await press('Sign again (2)', 'tab');
+  await pressControl('Sign again (2)', 'tab');
   await expectNames(['5B (2)', 'Davi Melo', 'João Lima'], HEADINGS_AND_NAMES);
 });
 
@@ -98,7 +98,7 @@ test('a family that declined is not asked to sign again', async () => {
   const {organizer, event} = await arrangeEvent({responses});
   await organizer.updateEvent(event, {date: getFutureDate(37)});
   await openResponses({organizer, event});
-  await press('Sign again (1)', 'tab');
+  await pressControl('Sign again (1)', 'tab');
   await expectNames(['5B (1)', 'João Lima'], HEADINGS_AND_NAMES);
 });
 
@@ -110,7 +110,7 @@ test('the Waiting tab keeps the count of Event detail after the date moves', asy
   await organizer.updateEvent(event, {date: getFutureDate(37)});
   await openEvent({organizer, event});
   await screen.findByLabelText('Waiting: 2');
-  await press('Responses');
+  await pressControl('Responses');
   expect(
     await screen.findByRole('tab', {name: 'Waiting (2)'}),
   ).toBeOnTheScreen();
@@ -124,7 +124,7 @@ test('See all opens Sign again when everyone has answered once', async () => {
   });
   await organizer.updateEvent(event, {date: getFutureDate(37)});
   await openEvent({organizer, event});
-  await press('See all');
+  await pressControl('See all');
   expect(
     await screen.findByRole('tab', {name: 'Sign again (1)'}),
   ).toBeSelected();
@@ -134,7 +134,7 @@ test('a near name stays waiting until one tap confirms it', async () => {
   const responses = [{participantName: 'Ana Souza', className: '4A'}];
   await openWaiting(await arrangeEvent({roster: [ANA], responses}));
   await screen.findByRole('tab', {name: 'Waiting (1)'});
-  await press('It is Ana Clara de Souza · 4A');
+  await pressControl('It is Ana Clara de Souza · 4A');
   expect(await screen.findByText('No one is missing')).toBeOnTheScreen();
 });
 
@@ -153,7 +153,7 @@ test.each([
 ])('"%s" moves the answer to those off the list', async (label, roster) => {
   const responses = [{participantName: 'Ana Souza', className: '4A'}];
   await openWaiting(await arrangeEvent({roster, responses}));
-  await press(label);
+  await pressControl(label);
   await screen.findByText('Answered, but not on your list');
   expect(screen.queryByText('Names to confirm')).toBeNull();
 });
@@ -162,10 +162,10 @@ test('a dismissed name can still be chosen from the class list', async () => {
   const responses = [{participantName: 'Ana Souza', className: '4A'}];
   const scenario = await arrangeEvent({roster: [ANA], responses});
   await openWaiting(scenario);
-  await press('Not the same child');
-  await press(/Ana Souza · 4A/);
-  await press(/Choose from the class list/);
-  await press(/Ana Clara de Souza/);
+  await pressControl('Not the same child');
+  await pressControl(/Ana Souza · 4A/);
+  await pressControl(/Choose from the class list/);
+  await pressControl(/Ana Clara de Souza/);
   await screen.findByRole('button', {name: 'Unlink'});
   expect(await listParticipants(scenario)).toMatchObject([ANA]);
 });
@@ -174,9 +174,9 @@ test('a nickname can be linked to any unanswered name', async () => {
   const responses = [{participantName: 'Joca'}];
   const scenario = await arrangeEvent({roster: ROSTER, responses});
   await openWaiting(scenario);
-  await press(/Joca · 5B/);
-  await press(/Choose from the class list/);
-  await press(/João Lima/);
+  await pressControl(/Joca · 5B/);
+  await pressControl(/Choose from the class list/);
+  await pressControl(/João Lima/);
   await screen.findByRole('button', {name: 'Unlink'});
   expect(await listParticipants(scenario)).toMatchObject([JOAO]);
 });
@@ -184,9 +184,9 @@ test('a nickname can be linked to any unanswered name', async () => {
 test('Unlink takes the answer off the roster entry', async () => {
   const scenario = await arrangeEvent({roster: ROSTER, responses: [JOAO]});
   await openResponses(scenario);
-  await press(/João Lima · 5B/);
-  await press(/Compare, merge or split/);
-  await press('Unlink');
+  await pressControl(/João Lima · 5B/);
+  await pressControl(/Compare, merge or split/);
+  await pressControl('Unlink');
   await screen.findByText('Not linked to any name yet');
   expect(await listParticipants(scenario)).toMatchObject([
     {rosterEntryId: null},

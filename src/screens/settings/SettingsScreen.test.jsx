@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   renderApp,
   server,
@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 async function openSettings() {
   const app = await renderApp({organizer});
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   return app;
 }
 
@@ -27,7 +27,7 @@ async function turnOnNotifications() {
 }
 
 async function signOut() {
-  await press('Sign out');
+  await pressControl('Sign out');
   await pressInModal('Sign out');
   await screen.findByText('Send me a code');
 }
@@ -39,7 +39,7 @@ async function readStorage() {
 
 test('acceptance check 12: the dark theme stays after a restart', async () => {
   const {platform, restart} = await openSettings();
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
   platform.appearance.setColorScheme.mockClear();
   await restart();
   expect(await screen.findByText('No events yet')).toHaveStyle({
@@ -77,7 +77,7 @@ test('a new response shows a notification once they are turned on', async () => 
   // The edit's arrival proves that the socket is connected.
   await organizer.updateEvent(event, {expectedCount: 31});
   await screen.findByText('0 of 31 answered', {includeHiddenElements: true});
-  await server.sign(event);
+  await server.signForm(event);
   await waitFor(() =>
     expect(platform.pushService.notifications).toMatchObject([
       {eventId: event.id, body: 'New response: João Lima is authorized'},
@@ -87,8 +87,8 @@ test('a new response shows a notification once they are turned on', async () => 
 
 test('the display name can be changed', async () => {
   await openSettings();
-  await press(/Helena Duarte/);
-  await fill('Name that families see', 'Prof.ª Helena');
+  await pressControl(/Helena Duarte/);
+  await fillField('Name that families see', 'Prof.ª Helena');
   await pressInModal('Save');
   await screen.findByText('Prof.ª Helena');
   expect(await organizer.request('GET', '/me')).toMatchObject({
@@ -119,9 +119,9 @@ test('signing out removes the account’s data from the device, offline too', as
 
 test('a confirmation that is not the account’s e-mail deletes nothing', async () => {
   await openSettings();
-  await press('Delete account');
-  await fill('Type your e-mail to confirm', 'other@school.example');
-  await press('Delete my account');
+  await pressControl('Delete account');
+  await fillField('Type your e-mail to confirm', 'other@school.example');
+  await pressControl('Delete my account');
   await screen.findByText('This is not the account’s e-mail');
   expect(await organizer.request('GET', '/me')).toEqual(organizer.user);
 });
@@ -129,9 +129,9 @@ test('a confirmation that is not the account’s e-mail deletes nothing', async 
 test('the typed e-mail deletes the account and its events', async () => {
   const event = await organizer.publishEvent();
   await openSettings();
-  await press('Delete account');
-  await fill('Type your e-mail to confirm', organizer.user.email);
-  await press('Delete my account');
+  await pressControl('Delete account');
+  await fillField('Type your e-mail to confirm', organizer.user.email);
+  await pressControl('Delete my account');
   await screen.findByText('Account deleted');
   await expect(
     server.send('GET', `/public/events/${event.code}`),
@@ -141,8 +141,8 @@ test('the typed e-mail deletes the account and its events', async () => {
 
 test('signed out, Settings offers Sign in', async () => {
   await renderApp();
-  await press('Continue without account');
-  await press('Settings', 'tab');
-  await press('Sign in');
+  await pressControl('Continue without account');
+  await pressControl('Settings', 'tab');
+  await pressControl('Sign in');
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
 });

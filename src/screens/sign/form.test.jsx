@@ -13,7 +13,7 @@ import {
   signForm,
   submitForReceipt,
 } from '../../testing/guardianForm';
-import {fill, press, server} from '../../testing/renderApp';
+import {fillField, pressControl, server} from '../../testing/renderApp';
 
 const QUESTIONS = [
   {label: 'Allergies', type: 'text', options: []},
@@ -23,7 +23,7 @@ const QUESTIONS = [
 
 async function openForm(overrides) {
   const context = await openPublishedEvent(overrides);
-  await press('Fill form');
+  await pressControl('Fill form');
   return context;
 }
 
@@ -45,10 +45,10 @@ test('every field reaches the organizer', async () => {
   const {listResponses} = await openForm({questions: QUESTIONS});
   await fillIdentity({phone: '+55 11 98765-4321'});
   await continueTo('Your answer');
-  await press('I authorize', 'radio');
-  await press('Own transport', 'radio');
-  await fill('Allergies', 'Peanuts');
-  await press('No', 'radio');
+  await pressControl('I authorize', 'radio');
+  await pressControl('Own transport', 'radio');
+  await fillField('Allergies', 'Peanuts');
+  await pressControl('No', 'radio');
   await pickOption('Lunch', 'Canteen');
   await continueTo('Review and sign');
   await signForm();
@@ -78,27 +78,27 @@ test.each([
 ])('the phone %s is refused with its cause', async (phone, expectedMessage) => {
   await openForm();
   await fillIdentity({phone});
-  await press('Continue');
+  await pressControl('Continue');
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
 
 test('an error is cleared when its field is edited', async () => {
   await openForm();
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByText('Enter the child’s name');
-  await fill('Child’s full name', 'J');
+  await fillField('Child’s full name', 'J');
   expect(screen.queryByText('Enter the child’s name')).toBeNull();
 });
 
 test('the decision starts unselected and is required', async () => {
   await openDecisionStep();
-  await press('Continue');
+  await pressControl('Continue');
   expect(await screen.findByText(/Choose one of the two/)).toBeVisible();
 });
 
 test('a decline needs no transport and no answers', async () => {
   const {listResponses} = await openDecisionStep({questions: QUESTIONS});
-  await press('I do not authorize', 'radio');
+  await pressControl('I do not authorize', 'radio');
   await continueTo('Review and sign');
   await signForm();
   await submitForReceipt();
@@ -116,21 +116,21 @@ test('a waiver is accepted, not authorized', async () => {
 test('the adult confirmation is required', async () => {
   await openSignedForm();
   await confirmAdult();
-  await press('Submit');
+  await pressControl('Submit');
   expect(await screen.findByText(/Confirm that you are/)).toBeVisible();
 });
 
 test('Privacy opens the server’s privacy page', async () => {
   await openUnsignedForm();
-  await press('Privacy', 'link');
+  await pressControl('Privacy', 'link');
   expect(Linking.openURL).toHaveBeenLastCalledWith(`${server.url}/privacy`);
 });
 
 test('a restart keeps the input and the signature', async () => {
   const {restart, listResponses} = await openSignedForm();
   await restart();
-  await press('Continue without account');
-  await press(/Trip to the zoo/);
+  await pressControl('Continue without account');
+  await pressControl(/Trip to the zoo/);
   await resumeForm();
   await submitForReceipt();
   expect(await listResponses()).toMatchObject([{participantName: 'João Lima'}]);
@@ -139,37 +139,37 @@ test('a restart keeps the input and the signature', async () => {
 describe('signature', () => {
   test('a cleared drawing gives "Signature required"', async () => {
     const {listResponses} = await openUnsignedForm();
-    await press('Tap to sign');
+    await pressControl('Tap to sign');
     await drawOnPad();
-    await press('Clear');
-    await press('Done');
-    await press('Submit');
+    await pressControl('Clear');
+    await pressControl('Done');
+    await pressControl('Submit');
     expect(await screen.findByText('Signature required')).toBeVisible();
     expect(await listResponses()).toEqual([]);
   });
 
   test('the pad asks for more when the drawing has 19 points', async () => {
     await openUnsignedForm();
-    await press('Tap to sign');
+    await pressControl('Tap to sign');
     await drawOnPad(19);
-    await press('Done');
+    await pressControl('Done');
     expect(await screen.findByText(/This one is too short/)).toBeVisible();
   });
 
   test('Back on the pad keeps the drawing', async () => {
     await openUnsignedForm();
-    await press('Tap to sign');
+    await pressControl('Tap to sign');
     await drawOnPad();
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByLabelText(/Signature of Marta/)).toBeVisible();
   });
 
   test('reopening the pad and tapping it keeps the signature', async () => {
     const {listResponses} = await openSignedForm();
-    await press(/Draw the signature again/);
+    await pressControl(/Draw the signature again/);
     fireEvent(await screen.findByTestId('signature-pad'), 'change', null);
     await drawOnPad(1);
-    await press('Back');
+    await pressControl('Back');
     await submitForReceipt();
     expect(await listResponses()).toHaveLength(1);
   });

@@ -3,8 +3,8 @@ import {Linking} from 'react-native';
 import {device} from '../../testing/device';
 import {openPublishedEvent} from '../../testing/guardianForm';
 import {
-  fill,
-  press,
+  fillField,
+  pressControl,
   pressInModal,
   renderApp,
   server,
@@ -20,13 +20,13 @@ beforeAll(async () => {
 
 async function openSignTab() {
   const app = await renderApp();
-  await press('Continue without account');
+  await pressControl('Continue without account');
   return app;
 }
 
 async function openText(text) {
-  await fill('Code or link', text);
-  await press('Open');
+  await fillField('Code or link', text);
+  await pressControl('Open');
 }
 
 function findEventTitle() {
@@ -53,13 +53,13 @@ test.each([
 test('Paste opens the event of the copied link', async () => {
   await openSignTab();
   device.clipboardText = event.publicUrl;
-  await press('Paste');
+  await pressControl('Paste');
   expect(await findEventTitle()).toBeOnTheScreen();
 });
 
 test('Paste explains a clipboard without a code', async () => {
   await openSignTab();
-  await press('Paste');
+  await pressControl('Paste');
   expect(await screen.findByText(/No code in what you copied/)).toBeVisible();
 });
 
@@ -81,7 +81,7 @@ test('a failed lookup can be retried', async () => {
   await openText(event.code);
   await screen.findByText('Could not load');
   await server.setFault('none');
-  await press('Retry');
+  await pressControl('Retry');
   expect(await findEventTitle()).toBeOnTheScreen();
 });
 
@@ -114,7 +114,7 @@ describe('links', () => {
   test('the same link opens the event a second time', async () => {
     await renderApp({initialUrl: `podeir://e/${event.code}`});
     await findEventTitle();
-    await press('Back');
+    await pressControl('Back');
     await screen.findByRole('button', {name: 'Paste'});
     await receiveLink(`podeir://e/${event.code}`);
     expect(await findEventTitle()).toBeOnTheScreen();
@@ -122,13 +122,13 @@ describe('links', () => {
 
   test('a link to another event keeps the open form', async () => {
     await openPublishedEvent();
-    await press('Fill form');
-    await fill('Child’s full name', 'João Lima');
+    await pressControl('Fill form');
+    await fillField('Child’s full name', 'João Lima');
     await receiveLink(`podeir://e/${event.code}`);
     await findEventTitle();
-    await press('Back');
-    await press('Not sent');
-    await press('Continue the form');
+    await pressControl('Back');
+    await pressControl('Not sent');
+    await pressControl('Continue the form');
     expect(await screen.findByDisplayValue('João Lima')).toBeVisible();
   });
 
@@ -143,20 +143,20 @@ describe('recent events', () => {
     const app = await openSignTab();
     await openText(event.code);
     await findEventTitle();
-    await press('Back');
+    await pressControl('Back');
     return app;
   }
 
   test('one opens again after a restart', async () => {
     const {restart} = await visitEvent();
     await restart();
-    await press(/Science museum/);
+    await pressControl(/Science museum/);
     expect(await findEventTitle()).toBeOnTheScreen();
   });
 
   test('Clear removes them', async () => {
     await visitEvent();
-    await press('Clear');
+    await pressControl('Clear');
     await pressInModal('Clear');
     await screen.findByText('No recent events');
     expect(screen.queryByText(event.title)).toBeNull();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {dropNextSubmissionReply} from '../../testing/guardianForm';
-import {fill, press, pressInModal} from '../../testing/renderApp';
+import {fillField, pressControl, pressInModal} from '../../testing/renderApp';
 import {
   arrangeEvent,
   listParticipants,
@@ -14,9 +14,9 @@ beforeEach(async () => {
     roster: [{participantName: 'Ana Clara de Souza', className: '4A'}],
   });
   await openResponses(scenario);
-  await press(/Waiting/, 'tab');
-  await press('Record a paper answer for Ana Clara de Souza');
-  await fill('Guardian’s full name', 'Paulo Souza');
+  await pressControl(/Waiting/, 'tab');
+  await pressControl('Record a paper answer for Ana Clara de Souza');
+  await fillField('Guardian’s full name', 'Paulo Souza');
 });
 
 function listResponses() {
@@ -24,20 +24,20 @@ function listResponses() {
 }
 
 async function recordAnswer(buttonName = 'Record answer') {
-  await press(buttonName);
+  await pressControl(buttonName);
   await screen.findByText('Paper answer recorded');
 }
 
 async function recordDeclineWithLostReply() {
-  await press('Not authorized', 'radio');
+  await pressControl('Not authorized', 'radio');
   dropNextSubmissionReply();
-  await press('Record answer');
+  await pressControl('Record answer');
   await screen.findByText(/The connection dropped/);
 }
 
 test('a roster entry is recorded without a phone or a signature', async () => {
-  await press('Authorized', 'radio');
-  await press('School bus', 'radio');
+  await pressControl('Authorized', 'radio');
+  await pressControl('School bus', 'radio');
   await recordAnswer();
   expect(await listResponses()).toMatchObject([
     {
@@ -52,14 +52,14 @@ test('a roster entry is recorded without a phone or a signature', async () => {
 });
 
 test('recording returns to Responses without a confirmation dialog', async () => {
-  await press('Not authorized', 'radio');
+  await pressControl('Not authorized', 'radio');
   await recordAnswer();
   expect(await screen.findByRole('tab', {name: /Waiting/})).toBeVisible();
 });
 
 test('another child’s name is not linked to the roster entry', async () => {
-  await fill('Participant’s full name', 'Bruno Reis');
-  await press('Not authorized', 'radio');
+  await fillField('Participant’s full name', 'Bruno Reis');
+  await pressControl('Not authorized', 'radio');
   await recordAnswer();
   expect(await listParticipants(scenario)).toMatchObject([
     {participantName: 'Bruno Reis', rosterEntryId: null},
@@ -67,8 +67,8 @@ test('another child’s name is not linked to the roster entry', async () => {
 });
 
 test('a phone that is given must be valid', async () => {
-  await fill('Phone (optional)', '98765-4321');
-  await press('Record answer');
+  await fillField('Phone (optional)', '98765-4321');
+  await pressControl('Record answer');
   expect(await screen.findByText(/Add the area code/)).toBeVisible();
 });
 
@@ -80,20 +80,20 @@ test('Retry after a lost reply stores one response', async () => {
 
 test('an edit after a lost reply is explained, not stored twice', async () => {
   await recordDeclineWithLostReply();
-  await fill('Guardian’s full name', 'Paula Souza');
-  await press('Retry');
+  await fillField('Guardian’s full name', 'Paula Souza');
+  await pressControl('Retry');
   expect(await screen.findByText(/earlier attempt was recorded/)).toBeVisible();
   expect(await listResponses()).toHaveLength(1);
 });
 
 test('Back keeps the input unless it is discarded', async () => {
-  await press('Back');
+  await pressControl('Back');
   await pressInModal('Keep editing');
   expect(screen.getByDisplayValue('Paulo Souza')).toBeVisible();
 });
 
 test('Discard leaves the form', async () => {
-  await press('Back');
+  await pressControl('Back');
   await pressInModal('Discard');
   expect(await screen.findByRole('tab', {name: /Waiting/})).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
   signForm,
   submitForReceipt,
 } from '../../testing/guardianForm';
-import {press, pressInModal} from '../../testing/renderApp';
+import {pressControl, pressInModal} from '../../testing/renderApp';
 
 let context;
 let receiptNo;
@@ -19,26 +19,26 @@ beforeEach(async () => {
 
 async function signDecline() {
   await continueTo('Your answer');
-  await press('I do not authorize', 'radio');
+  await pressControl('I do not authorize', 'radio');
   await continueTo('Review and sign');
   await signForm();
 }
 
 test('Save a copy opens the page of this receipt', async () => {
-  await press('Save a copy');
+  await pressControl('Save a copy');
   const [url] = Linking.openURL.mock.lastCall;
   expect(await (await fetch(url)).text()).toContain(receiptNo);
 });
 
 test('Add another child keeps only the guardian', async () => {
-  await press('Add another child');
+  await pressControl('Add another child');
   expect(await screen.findByDisplayValue('Marta Lima')).toBeVisible();
   expect(screen.getByDisplayValue('(11) 98765-4321')).toBeVisible();
   expect(screen.getByLabelText('Child’s full name')).toHaveDisplayValue('');
 });
 
 test('a second child gets a second receipt', async () => {
-  await press('Add another child');
+  await pressControl('Add another child');
   await fillUntilReview({participantName: 'Luísa Lima', className: '4A'});
   await signForm();
   const secondReceiptNo = await submitForReceipt();
@@ -49,7 +49,7 @@ test('a second child gets a second receipt', async () => {
 });
 
 test('a correction voids the earlier response', async () => {
-  await press('Correct');
+  await pressControl('Correct');
   await signDecline();
   await submitForReceipt();
   expect(await context.listResponses()).toMatchObject([
@@ -63,17 +63,17 @@ test('the correction of an erased response is sent as a new one', async () => {
   const [{id}] = await listResponses();
   await organizer.request('POST', `/responses/${id}/void`, {reason: 'Test'});
   await organizer.request('DELETE', `/responses/${id}`);
-  await press('Correct');
+  await pressControl('Correct');
   await signDecline();
-  await press('Submit');
+  await pressControl('Submit');
   await screen.findByText(/no longer counts/);
   await submitForReceipt('Retry');
   expect(await listResponses()).toMatchObject([{authorized: false}]);
 });
 
 test('a discarded correction returns to the event', async () => {
-  await press('Correct');
-  await press('Discard correction');
+  await pressControl('Correct');
+  await pressControl('Discard correction');
   expect(await screen.findByText('Your answers on this device')).toBeVisible();
 });
 
@@ -81,17 +81,17 @@ test('the receipt of a closed event offers no correction', async () => {
   const {organizer, event, restart} = context;
   await organizer.request('POST', `/events/${event.id}/close`);
   await restart();
-  await press('Continue without account');
-  await press('Signed');
-  await press(/João Lima · 5B/);
+  await pressControl('Continue without account');
+  await pressControl('Signed');
+  await pressControl(/João Lima · 5B/);
   expect(await screen.findByText(receiptNo)).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Correct'})).toBeNull();
 });
 
 test('clearing the event’s data removes the receipt and the guardian', async () => {
-  await press('Close');
-  await press('Forget my answers on this device');
+  await pressControl('Close');
+  await pressControl('Forget my answers on this device');
   await pressInModal('Forget');
-  await press('Fill form');
+  await pressControl('Fill form');
   expect(await screen.findByLabelText('Your full name')).toHaveDisplayValue('');
 });

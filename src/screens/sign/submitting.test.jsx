@@ -12,10 +12,15 @@ import {
   signForm,
   submitForReceipt,
 } from '../../testing/guardianForm';
-import {fill, press, server, setConnected} from '../../testing/renderApp';
+import {
+  fillField,
+  pressControl,
+  server,
+  setConnected,
+} from '../../testing/renderApp';
 
 async function submitUntilFailure() {
-  await press('Submit');
+  await pressControl('Submit');
   await screen.findByText(/The connection dropped/);
 }
 
@@ -35,7 +40,7 @@ test('two taps on Submit store one response', async () => {
 test('a failed upload is explained and can be retried', async () => {
   const {listResponses} = await openSignedForm();
   await server.setFault('refusal');
-  await press('Submit');
+  await pressControl('Submit');
   await screen.findByText(/We couldn’t send your signature/);
   await server.setFault('none');
   const receiptNo = await submitForReceipt('Retry');
@@ -54,10 +59,10 @@ test('nothing is sent automatically when the connection returns', async () => {
 
 test('a field that only the server refuses is shown on its step', async () => {
   await openPublishedEvent();
-  await press('Fill form');
+  await pressControl('Fill form');
   await fillUntilReview({participantName: '--'});
   await signForm();
-  await press('Submit');
+  await pressControl('Submit');
   expect(await screen.findByText('Check this value')).toBeVisible();
 });
 
@@ -72,8 +77,8 @@ describe('after a lost reply', () => {
 
   async function reopenAfterRestart() {
     await context.restart();
-    await press('Continue without account');
-    await press(/Trip to the zoo/);
+    await pressControl('Continue without account');
+    await pressControl(/Trip to the zoo/);
   }
 
   test('Retry gives the receipt of the one stored response', async () => {
@@ -96,8 +101,8 @@ describe('after a lost reply', () => {
   });
 
   test('edited input corrects the stored response', async () => {
-    await press('Change');
-    await fill('Child’s full name', 'João Pedro Lima');
+    await pressControl('Change');
+    await fillField('Child’s full name', 'João Pedro Lima');
     await continueTo('Your answer');
     await continueTo('Review and sign');
     await submitForReceipt();
@@ -112,7 +117,7 @@ describe('when the organizer changes the event meanwhile', () => {
   test('a new date is shown before anything is stored', async () => {
     const {organizer, event, listResponses} = await openSignedForm();
     await organizer.updateEvent(event, {date: getFutureDate(37)});
-    await press('Submit');
+    await pressControl('Submit');
     expect(await screen.findByText(/What changed: date\./)).toBeVisible();
     expect(await listResponses()).toEqual([]);
   });
@@ -122,7 +127,7 @@ describe('when the organizer changes the event meanwhile', () => {
     const {termsVersion} = await organizer.updateEvent(event, {
       description: 'New terms.',
     });
-    await press('Submit');
+    await pressControl('Submit');
     await resumeForm();
     await submitForReceipt();
     expect(await listResponses()).toMatchObject([
@@ -133,7 +138,7 @@ describe('when the organizer changes the event meanwhile', () => {
   test('a renamed class is chosen again', async () => {
     const {organizer, event, listResponses} = await openSignedForm();
     await organizer.updateEvent(event, {classes: ['4A', '6C']});
-    await press('Submit');
+    await pressControl('Submit');
     await screen.findByText('The options have changed. Choose again');
     await pickOption('Class', '6C');
     await continueTo('Your answer');
@@ -144,14 +149,14 @@ describe('when the organizer changes the event meanwhile', () => {
 
   test('a closed event says that the form was not sent', async () => {
     await closeEvent(await openSignedForm());
-    await press('Submit');
+    await pressControl('Submit');
     expect(await screen.findByText(/device was not sent/)).toBeVisible();
   });
 
   test('a deleted event gives "Event not found"', async () => {
     const {organizer, event} = await openSignedForm();
     await organizer.request('DELETE', `/events/${event.id}`);
-    await press('Submit');
+    await pressControl('Submit');
     expect(await screen.findByText(/No event has the code/)).toBeVisible();
   });
 });
