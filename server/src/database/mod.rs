@@ -1,6 +1,7 @@
 //! SQLite: a pool for reads, and one group-committing writer for every write.
 
 mod backup;
+mod checkpointer;
 mod housekeeping;
 mod scheduling;
 mod writer;
@@ -25,8 +26,6 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 const READER_COUNT: u32 = 4;
 /// Bounds the wait for a lock or a reader, well under the clients' 15 s timeout.
 const WAIT_TIMEOUT: Duration = Duration::from_secs(5);
-/// A larger WAL copies a busy index page less often, but writes wait longer for each checkpoint.
-const CHECKPOINT_PAGE_COUNT: u32 = 2000;
 /// Rows cross from the connection's thread through a channel of this size.
 const ROW_BUFFER_SIZE: usize = 256;
 
@@ -49,7 +48,8 @@ impl Database {
             .pragma("secure_delete", "ON")
             // Savepoint journals hold old page images, which must not reach a temporary file.
             .pragma("temp_store", "MEMORY")
-            .pragma("wal_autocheckpoint", CHECKPOINT_PAGE_COUNT.to_string());
+            // `Checkpointer` does this instead.
+            .pragma("wal_autocheckpoint", "0");
         let mut connection = writer_options
             .connect()
             .await

@@ -11,6 +11,7 @@ use sqlx::{ConnectOptions, Connection, SqliteConnection};
 use tokio::sync::{mpsc, oneshot};
 
 use super::Housekeeping;
+use super::checkpointer::Checkpointer;
 use super::scheduling::configure_writer_thread;
 use crate::error::{ApiError, ApiResult};
 
@@ -59,6 +60,8 @@ impl Writer {
     pub async fn spawn(options: SqliteConnectOptions) -> anyhow::Result<Self> {
         let (queue, commands) = mpsc::channel(WRITE_QUEUE_CAPACITY);
         let (ready_sender, ready) = oneshot::channel();
+        // Connected from this thread, so that it does not inherit the writer's core.
+        let checkpointer = Checkpointer::connect(&options).await?;
         let runtime = tokio::runtime::Handle::current();
         let thread = std::thread::Builder::new().name("database-writer".into());
         thread.spawn(move || {
@@ -66,7 +69,7 @@ impl Writer {
             match runtime.block_on(options.connect()) {
                 Ok(connection) => {
                     ready_sender.send(Ok(())).ok();
-                    runtime.block_on(run_commands(connection, commands));
+                    runtime.block_on(run_commands(connection, checkpointer, commands));
                 }
                 Err(error) => {
                     ready_sender.send(Err(error)).ok();
@@ -126,7 +129,11 @@ impl Writer {
     }
 }
 
-async fn run_commands(mut connection: SqliteConnection, mut queue: mpsc::Receiver<Command>) {
+async fn run_commands(
+    mut connection: SqliteConnection,
+    mut checkpointer: Checkpointer,
+    mut queue: mpsc::Receiver<Command>,
+) {
     let mut commands = Vec::with_capacity(MAX_BATCH_SIZE);
     while queue.recv_many(&mut commands, MAX_BATCH_SIZE).await > 0 {
         let mut jobs = Vec::with_capacity(commands.len());
@@ -140,22 +147,29 @@ async fn run_commands(mut connection: SqliteConnection, mut queue: mpsc::Receive
             }
         }
 
-        match commit_batch(&mut connection, jobs).await {
-            Ok(outcomes) => outcomes
-                .into_iter()
-                .for_each(|outcome| (outcome.send_reply)()),
-            Err(error) => tracing::error!("a write batch was rolled back: {error}"),
-        }
+        checkpointer
+            .run_with_checkpoint(run_batch(&mut connection, jobs))
+            .await;
         for (task, reply) in tasks {
             reply.send(task.run(&mut connection).await).ok();
         }
         if let Some(reply) = close_reply {
-            if let Err(error) = connection.close().await {
-                tracing::error!("cannot close the writer connection: {error}");
+            // The last connection to close empties the WAL.
+            if let Err(error) = checkpointer.close().await.and(connection.close().await) {
+                tracing::error!("cannot close the writer's connections: {error}");
             }
             reply.send(()).ok();
             return;
         }
+    }
+}
+
+async fn run_batch(connection: &mut SqliteConnection, jobs: Vec<Job>) {
+    match commit_batch(connection, jobs).await {
+        Ok(outcomes) => outcomes
+            .into_iter()
+            .for_each(|outcome| (outcome.send_reply)()),
+        Err(error) => tracing::error!("a write batch was rolled back: {error}"),
     }
 }
 

@@ -169,6 +169,34 @@ async fn closing_finishes_the_queued_writes() {
 }
 
 #[tokio::test]
+async fn the_wal_stays_bounded_under_continuous_writes() {
+    const MEGABYTE: u64 = 1024 * 1024;
+    let app = TestApp::start().await;
+    let statement = "INSERT INTO wrong_guesses VALUES (zeroblob(1024 * 1024), '')";
+    let write_megabytes = async || {
+        for _ in 0..30 {
+            app.execute_on_writer(statement).await;
+        }
+    };
+
+    join(write_megabytes(), write_megabytes()).await;
+
+    let wal = std::fs::metadata(app.directory.path().join("podeir.db-wal")).unwrap();
+    assert!(wal.len() < 24 * MEGABYTE, "the WAL has {} bytes", wal.len());
+    assert_eq!(count_rows(&app).await, 60);
+}
+
+#[tokio::test]
+async fn closing_leaves_no_wal() {
+    let app = TestApp::start().await;
+    write_row(&app).await.unwrap();
+
+    app.state.database.close().await;
+
+    assert!(!app.directory.path().join("podeir.db-wal").exists());
+}
+
+#[tokio::test]
 async fn a_reader_cannot_write() {
     let app = TestApp::start().await;
     let mut connection = app.state.database.acquire_reader().await.unwrap();
