@@ -26,6 +26,8 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 const READER_COUNT: u32 = 4;
 /// Bounds the wait for a lock or a reader, well under the clients' 15 s timeout.
 const WAIT_TIMEOUT: Duration = Duration::from_secs(5);
+/// A quarter of the default: every commit empties the cache, and the system caches the file too.
+const READER_CACHE_PAGE_COUNT: u32 = 128;
 /// Rows cross from the connection's thread through a channel of this size.
 const ROW_BUFFER_SIZE: usize = 256;
 
@@ -59,11 +61,15 @@ impl Database {
             .await
             .with_context(|| format!("cannot migrate DATABASE_URL {database_url}"))?;
 
+        let reader_options = options
+            .read_only(true)
+            .pragma("cache_size", READER_CACHE_PAGE_COUNT.to_string())
+            .row_buffer_size(ROW_BUFFER_SIZE);
         let readers = SqlitePoolOptions::new()
             .max_connections(READER_COUNT)
             .acquire_timeout(WAIT_TIMEOUT)
             .test_before_acquire(false)
-            .connect_lazy_with(options.read_only(true).row_buffer_size(ROW_BUFFER_SIZE));
+            .connect_lazy_with(reader_options);
         let writer = Writer::spawn(writer_options).await?;
         connection.close().await?;
         Ok(Self {
