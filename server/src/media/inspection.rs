@@ -3,17 +3,16 @@
 use std::io::Cursor;
 
 use image::codecs::jpeg::JpegEncoder;
-use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Limits, Rgba};
+use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Limits};
 use sha2::{Digest, Sha256};
 use tokio::sync::Semaphore;
 
 use super::MediaKind;
-use crate::error::{ApiError, ApiResult, FieldErrorCode};
+use super::signature::check_signature;
+use crate::error::{ApiError, ApiResult};
 
-const MAX_SIDE_PIXELS: u32 = 2048;
-const MAX_DECODER_BYTES: u64 = 32 * 1024 * 1024;
-/// How much darker than white paper a pixel must be to count as ink, out of 255.
-const MIN_INK_DARKNESS: u32 = 48;
+pub(super) const MAX_SIDE_PIXELS: u32 = 2048;
+pub(super) const MAX_DECODER_BYTES: u64 = 32 * 1024 * 1024;
 const PREVIEW_SIDE_PIXELS: u32 = 800;
 const PREVIEW_QUALITY: u8 = 75;
 const MAX_PREVIEW_BYTES: usize = 300_000;
@@ -55,15 +54,11 @@ pub async fn inspect_image(kind: MediaKind, content: Vec<u8>) -> ApiResult<Inspe
 }
 
 fn inspect_content(kind: MediaKind, content: Vec<u8>) -> ApiResult<InspectedImage> {
-    let image = decode_image(kind, &content).map_err(|error| match error {
-        ImageError::Limits(_) => ApiError::PayloadTooLarge,
-        _ => ApiError::UnsupportedMedia,
-    })?;
     let preview = match kind {
-        MediaKind::Invitation => Some(encode_preview(image).map_err(anyhow::Error::from)?),
-        MediaKind::Signature if has_strokes(image) => None,
+        MediaKind::Invitation => Some(create_preview(&content)?),
         MediaKind::Signature => {
-            return Err(ApiError::field("file", FieldErrorCode::InvalidMedia));
+            check_signature(&content)?;
+            None
         }
     };
     Ok(InspectedImage {
@@ -93,15 +88,12 @@ pub(super) fn decode_image(kind: MediaKind, content: &[u8]) -> Result<DynamicIma
     Ok(image)
 }
 
-/// Returns whether the image, printed on white paper, shows both ink and paper.
-fn has_strokes(image: DynamicImage) -> bool {
-    let pixels = image.into_rgba8();
-    pixels.pixels().any(is_ink) && !pixels.pixels().all(is_ink)
-}
-
-fn is_ink(&Rgba([red, green, blue, alpha]): &Rgba<u8>) -> bool {
-    let darkness = u32::from(u8::MAX - red.min(green).min(blue));
-    darkness * u32::from(alpha) >= MIN_INK_DARKNESS * u32::from(u8::MAX)
+fn create_preview(invitation: &[u8]) -> ApiResult<Vec<u8>> {
+    let image = decode_image(MediaKind::Invitation, invitation).map_err(|error| match error {
+        ImageError::Limits(_) => ApiError::PayloadTooLarge,
+        _ => ApiError::UnsupportedMedia,
+    })?;
+    Ok(encode_preview(image).map_err(anyhow::Error::from)?)
 }
 
 fn encode_preview(mut image: DynamicImage) -> Result<Vec<u8>, ImageError> {

@@ -6,6 +6,7 @@ mod model;
 mod print_copy;
 pub mod queries;
 mod routes;
+mod signature;
 mod upload;
 
 pub use erasure::erase_expired_media;
