@@ -1,8 +1,7 @@
 //! Copies the WAL into the database file on a second connection while the writer runs its next
 //! batch. SQLite's automatic checkpoint would make every queued write wait for that copy.
 
-use sqlx::sqlite::SqliteConnectOptions;
-use sqlx::{ConnectOptions, Connection, SqliteConnection};
+use sqlx::{Connection, SqliteConnection};
 
 /// About 16 MB. From this size on, the WAL is restarted.
 const WAL_RESTART_PAGE_COUNT: i64 = 4000;
@@ -14,11 +13,12 @@ pub(super) struct Checkpointer {
 }
 
 impl Checkpointer {
-    pub async fn connect(options: &SqliteConnectOptions) -> sqlx::Result<Self> {
-        Ok(Self {
-            connection: options.connect().await?,
+    /// `connection` must not be opened on the writer's thread, whose core it would inherit.
+    pub fn new(connection: SqliteConnection) -> Self {
+        Self {
+            connection,
             wal_page_count: 0,
-        })
+        }
     }
 
     /// Runs `batch` and one checkpoint of the earlier batches.

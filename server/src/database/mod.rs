@@ -13,10 +13,11 @@ use anyhow::{Context, ensure};
 use sqlx::migrate::Migrator;
 use sqlx::pool::PoolConnection;
 use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
-use sqlx::{ConnectOptions, Connection, Sqlite, SqliteConnection, SqlitePool, Transaction};
+use sqlx::{ConnectOptions, Sqlite, SqliteConnection, SqlitePool, Transaction};
 
 use crate::error::ApiResult;
 pub use backup::create_backup;
+use checkpointer::Checkpointer;
 pub use housekeeping::Housekeeping;
 use writer::Writer;
 pub use writer::{WRITE_QUEUE_CAPACITY, WriteClosure};
@@ -70,8 +71,7 @@ impl Database {
             .acquire_timeout(WAIT_TIMEOUT)
             .test_before_acquire(false)
             .connect_lazy_with(reader_options);
-        let writer = Writer::spawn(writer_options).await?;
-        connection.close().await?;
+        let writer = Writer::spawn(writer_options, Checkpointer::new(connection)).await?;
         Ok(Self {
             url: database_url.to_owned(),
             readers,

@@ -57,11 +57,12 @@ pub struct Writer {
 
 impl Writer {
     /// Starts the writer's thread and opens its connection from there.
-    pub async fn spawn(options: SqliteConnectOptions) -> anyhow::Result<Self> {
+    pub async fn spawn(
+        options: SqliteConnectOptions,
+        checkpointer: Checkpointer,
+    ) -> anyhow::Result<Self> {
         let (queue, commands) = mpsc::channel(WRITE_QUEUE_CAPACITY);
         let (ready_sender, ready) = oneshot::channel();
-        // Connected from this thread, so that it does not inherit the writer's core.
-        let checkpointer = Checkpointer::connect(&options).await?;
         let runtime = tokio::runtime::Handle::current();
         let thread = std::thread::Builder::new().name("database-writer".into());
         thread.spawn(move || {

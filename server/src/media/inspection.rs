@@ -8,6 +8,7 @@ use sha2::{Digest, Sha256};
 use tokio::sync::Semaphore;
 
 use super::MediaKind;
+use super::blocking::run_with_permit;
 use super::signature::check_signature;
 use crate::error::{ApiError, ApiResult};
 
@@ -43,14 +44,7 @@ pub async fn inspect_image(kind: MediaKind, content: Vec<u8>) -> ApiResult<Inspe
         MediaKind::Invitation => &INVITATION_PERMITS,
         MediaKind::Signature => &SIGNATURE_PERMITS,
     };
-    let permit = permits.acquire().await.map_err(anyhow::Error::from)?;
-    tokio::task::spawn_blocking(move || {
-        // Held by the blocking task, which outlives a cancelled request.
-        let _permit = permit;
-        inspect_content(kind, content)
-    })
-    .await
-    .map_err(anyhow::Error::from)?
+    run_with_permit(permits, move || inspect_content(kind, content)).await?
 }
 
 fn inspect_content(kind: MediaKind, content: Vec<u8>) -> ApiResult<InspectedImage> {

@@ -1,5 +1,6 @@
 //! Invitation photos and signatures: upload, access and erasure.
 
+mod blocking;
 mod erasure;
 mod inspection;
 mod model;

@@ -8,6 +8,7 @@ use image::{DynamicImage, ImageError, Rgb, RgbImage, Rgba};
 use tokio::sync::Semaphore;
 
 use super::MediaKind;
+use super::blocking::run_with_permit;
 use super::inspection::decode_image;
 
 /// How many signatures the process converts at a time, which bounds the memory for their pixels.
@@ -21,14 +22,8 @@ static CONVERSION_PERMITS: Semaphore = Semaphore::const_new(MAX_CONCURRENT_CONVE
 
 /// Returns `signature_png` on white paper, as a JPEG.
 pub async fn create_print_copy(signature_png: Vec<u8>) -> anyhow::Result<Vec<u8>> {
-    let permit = CONVERSION_PERMITS.acquire().await?;
-    let jpeg = tokio::task::spawn_blocking(move || {
-        // Held by the blocking task, which outlives a cancelled request.
-        let _permit = permit;
-        convert_signature(&signature_png)
-    })
-    .await??;
-    Ok(jpeg)
+    let convert = move || convert_signature(&signature_png);
+    Ok(run_with_permit(&CONVERSION_PERMITS, convert).await??)
 }
 
 fn convert_signature(signature_png: &[u8]) -> Result<Vec<u8>, ImageError> {

@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 
-use super::titles::is_field_label;
+use super::titles::{is_field_label, split_normalized_words};
 use crate::text::{normalize_class, normalize_text};
 
 /// Words that teachers add or omit freely: "Turma 5º ano B" is "5B".
@@ -70,17 +70,13 @@ impl<'a> ClassCatalog<'a> {
 
 /// Returns the normalized words of `text` without label words and typed ordinal suffixes.
 fn abbreviate_class(text: &str) -> Vec<String> {
-    let normalized = normalize_text(text);
-    let words: Vec<&str> = normalized
-        .split(|character: char| !character.is_alphanumeric())
-        .filter(|word| !word.is_empty())
-        .collect();
+    let words = split_normalized_words(text);
     let mut abbreviation = Vec::new();
     for (index, word) in words.iter().enumerate() {
         let (number, suffix) = split_leading_number(word);
         let is_ordinal = !number.is_empty()
             && (matches!(suffix, "o" | "st" | "nd" | "rd" | "th")
-                || (suffix == "a" && words.get(index + 1) == Some(&"serie")));
+                || (suffix == "a" && words.get(index + 1).is_some_and(|next| next == "serie")));
         if !number.is_empty() {
             abbreviation.push(number.to_owned());
         }

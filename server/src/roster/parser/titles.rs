@@ -34,7 +34,7 @@ pub fn is_listed(word_list: &str, word: &str) -> bool {
 
 /// Whether `text` describes the list, as "Lista de chamada" and "Professora: Helena" do.
 pub fn is_title(text: &str) -> bool {
-    let words = split_words(text);
+    let words = split_normalized_words(text);
     let has_title_opening = words.first().is_some_and(|word| {
         [FIELD_WORDS, GROUP_WORDS, OPENING_WORDS]
             .iter()
@@ -64,7 +64,7 @@ pub fn is_field_label(cell: &str) -> bool {
 }
 
 pub fn is_group_label(text: &str) -> bool {
-    split_words(text)
+    split_normalized_words(text)
         .first()
         .is_some_and(|word| is_listed(GROUP_WORDS, word))
 }
@@ -96,7 +96,7 @@ fn is_date(words: &[String]) -> bool {
             .all(|word| is_listed(DATE_WORDS, word) || word.parse::<u16>().is_ok())
 }
 
-fn split_words(text: &str) -> Vec<String> {
+pub fn split_normalized_words(text: &str) -> Vec<String> {
     normalize_text(text)
         .split(|character: char| !character.is_alphanumeric())
         .filter(|word| !word.is_empty())
