@@ -36,7 +36,7 @@ function filterByLabel(responses, field, key, eventLabels) {
 export function filterResponses(
   responses,
   {answer, transport, className},
-  transportOptions = [],
+  transportOptions,
 ) {
   const byTransport = filterByLabel(
     responses,
