@@ -1,5 +1,5 @@
 // Entry of "Event not found". A deleted event has no page from which its
-// answers could be forgotten, so they leave the browser here.
+// answers could be cleared, so they are removed from storage here.
 import {parseEventCode} from '../src/utils/eventCode';
 import {writeStorage} from './form/storage';
 

@@ -23,7 +23,7 @@ struct Race {
 }
 
 impl Race {
-    async fn prepare() -> Self {
+    async fn prepare_submissions() -> Self {
         let (app, user, event) = start_with_open_event().await;
         Self {
             app: Arc::new(app),
@@ -95,7 +95,7 @@ impl Race {
 
 #[tokio::test(flavor = "multi_thread")]
 async fn no_response_is_stored_after_the_event_closes() {
-    let race = Race::prepare().await;
+    let race = Race::prepare_submissions().await;
     let mut count_at_closing = Value::Null;
     let close_event = async {
         let response = race
@@ -114,7 +114,7 @@ async fn no_response_is_stored_after_the_event_closes() {
 
 #[tokio::test(flavor = "multi_thread")]
 async fn no_response_is_stored_under_terms_that_its_signer_did_not_see() {
-    let race = Race::prepare().await;
+    let race = Race::prepare_submissions().await;
     let move_date = race
         .app
         .put_event(&race.user, &race.event, json!({"date": "2027-05-21"}));
@@ -126,7 +126,7 @@ async fn no_response_is_stored_under_terms_that_its_signer_did_not_see() {
 
 #[tokio::test(flavor = "multi_thread")]
 async fn no_response_or_upload_remains_after_the_event_is_deleted() {
-    let race = Race::prepare().await;
+    let race = Race::prepare_submissions().await;
 
     race.submit_during(race.app.delete_event(&race.user, &race.event), 404)
         .await;

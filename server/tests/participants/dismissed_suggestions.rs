@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 use crate::support::TestResponse;
 use crate::support::trip::{Trip, list_field_values};
 
-async fn dismiss(trip: &Trip, response_id: &str, entry_ids: Value) -> TestResponse {
+async fn dismiss_suggestions(trip: &Trip, response_id: &str, entry_ids: Value) -> TestResponse {
     let path = trip
         .build_participant_path(response_id, "dismissed-suggestions")
         .await;
@@ -23,7 +23,7 @@ async fn dismiss_near_match() -> (Trip, String, Value) {
     let trip = Trip::publish().await;
     let entry_id = trip.paste_roster("Ana Clara de Souza").await[0]["id"].take();
     let response_id = trip.authorize("Ana Souza").await;
-    dismiss(&trip, &response_id, json!([entry_id]))
+    dismiss_suggestions(&trip, &response_id, json!([entry_id]))
         .await
         .assert_status(204);
     (trip, response_id, entry_id)
@@ -38,7 +38,7 @@ async fn a_dismissed_entry_is_no_longer_suggested() {
 #[tokio::test]
 async fn a_dismissal_can_be_retried() {
     let (trip, response_id, entry_id) = dismiss_near_match().await;
-    dismiss(&trip, &response_id, json!([entry_id]))
+    dismiss_suggestions(&trip, &response_id, json!([entry_id]))
         .await
         .assert_status(204);
 }
@@ -99,7 +99,7 @@ async fn an_entry_that_fits_two_children_goes_to_the_one_that_was_not_dismissed(
     let other_id = trip
         .sign_form("João Lima", json!({"className": "4A"}))
         .await;
-    dismiss(&trip, &dismissed_id, json!([entries[0]["id"]])).await;
+    dismiss_suggestions(&trip, &dismissed_id, json!([entries[0]["id"]])).await;
     assert_eq!(
         trip.get_participant(&other_id).await["rosterEntryId"],
         entries[0]["id"]
@@ -121,7 +121,7 @@ async fn an_entry_of_another_event_is_ignored() {
     trip.switch_to_duplicate().await;
     let entries = trip.paste_roster("Ana Clara de Souza").await;
     trip.id = event_id;
-    dismiss(&trip, &response_id, json!([entries[0]["id"]]))
+    dismiss_suggestions(&trip, &response_id, json!([entries[0]["id"]]))
         .await
         .assert_status(204);
     assert_eq!(trip.app.count_rows("dismissed_suggestions").await, 0);
@@ -130,7 +130,7 @@ async fn an_entry_of_another_event_is_ignored() {
 #[tokio::test]
 async fn more_than_five_entries_are_refused() {
     let (trip, response_id, entry_id) = dismiss_near_match().await;
-    dismiss(&trip, &response_id, json!(vec![entry_id; 6]))
+    dismiss_suggestions(&trip, &response_id, json!(vec![entry_id; 6]))
         .await
         .assert_field_error("rosterEntryIds", "too_many");
 }
